@@ -1,0 +1,51 @@
+export const LIGHT_COLORS = {
+  background: '#FAF7F1',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F1ECE2',
+  border: '#E6DFD2',
+  inputBorder: '#8C8778',
+  text: '#1F2A24',
+  textSecondary: '#5E655E',
+  textAccent: '#80602A',
+  primary: '#2C4A3B',
+  onPrimary: '#FFFFFF',
+  confirmedText: '#2F6846',
+  confirmedBackground: '#E3EFE5',
+  confirmedChart: '#3F7D58',
+  awaitingText: '#805A10',
+  awaitingBackground: '#F8EDD3',
+  awaitingChart: '#E2BE72',
+  declinedText: '#96453F',
+  declinedBackground: '#F7E5E1',
+  declinedChart: '#C9857D',
+  // The ornament colours lack the contrast that text needs.
+  ornamentPrimary: '#7E9A80',
+  ornamentAccent: '#B08A4A',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  background: '#141916',
+  surface: '#1E2521',
+  surfaceMuted: '#28302B',
+  border: '#313A34',
+  inputBorder: '#7C877F',
+  text: '#F1EDE4',
+  textSecondary: '#A9B1A8',
+  textAccent: '#D9BA80',
+  primary: '#B5D2BC',
+  onPrimary: '#14231B',
+  confirmedText: '#9AD3AC',
+  confirmedBackground: '#20372A',
+  confirmedChart: '#78B98E',
+  awaitingText: '#E8C77E',
+  awaitingBackground: '#3A3019',
+  awaitingChart: '#E2BE72',
+  declinedText: '#EDA9A1',
+  declinedBackground: '#3E2624',
+  declinedChart: '#C9857D',
+  ornamentPrimary: '#6F8F76',
+  ornamentAccent: '#CDAA6B',
+};
