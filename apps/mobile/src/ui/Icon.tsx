@@ -1,0 +1,20 @@
+import type { ColorName } from '@rsvp/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { IconComponent } from './icons';
+import { useColors } from './theme';
+
+interface IconProps {
+  icon: IconComponent;
+  color?: ColorName;
+  size?: number;
+}
+
+export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} strokeWidth={1.8} />
+    </View>
+  );
+}
