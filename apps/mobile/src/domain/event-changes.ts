@@ -1,0 +1,79 @@
+import {
+  countDaysBetween,
+  EVENT_RETENTION_DAYS,
+  getCalendarDate,
+  getDeleteAfterDate,
+  type CalendarDate,
+  type EventDetails,
+  type Meal,
+} from '@rsvp/contract';
+import type { WeddingEvent } from './event';
+import type { Household } from './household';
+import { getNextVersion } from './synced-record';
+
+// The server counts retention in UTC days.
+function getServerDate(now: number): CalendarDate {
+  return getCalendarDate(now, 'utc');
+}
+
+/** Returns the date on which the server deletes an event whose `eventDate` it receives at `now`. */
+export function getExpiryDate(eventDate: CalendarDate, now: number): CalendarDate {
+  return getDeleteAfterDate(eventDate, getServerDate(now));
+}
+
+export function isPastRetention(eventDate: CalendarDate, now: number): boolean {
+  return countDaysBetween(eventDate, getServerDate(now)) >= EVENT_RETENTION_DAYS;
+}
+
+/** An absent optional field becomes `undefined`, so that spreading the result clears it. */
+export function pickEventDetails(source: EventDetails): EventDetails {
+  const { name, date, listOpen, meals, venue, replyByDate, replyPageMessage } = source;
+  return { name, date, listOpen, meals, venue, replyByDate, replyPageMessage };
+}
+
+export function buildNewEvent(id: string, details: EventDetails, now: number): WeddingEvent {
+  return {
+    id,
+    ...pickEventDetails(details),
+    version: getNextVersion(0, now),
+    syncedVersion: 0,
+    rejectionCode: null,
+    serverEventId: null,
+    serverState: 'active',
+    syncedListOpen: details.listOpen,
+    deleteAfter: getExpiryDate(details.date, now),
+    isRestorePending: false,
+    invitationTemplate: null,
+    reminderTemplate: null,
+    hasSeenDeviceLossWarning: false,
+    lastBackupAt: null,
+    createdAt: now,
+  };
+}
+
+function isMealUsed(meal: Meal, households: readonly Household[]): boolean {
+  return households.some(({ guestReply, enteredReply }) =>
+    [guestReply, enteredReply].some((reply) =>
+      reply?.attendees.some((attendee) => attendee.mealId === meal.id),
+    ),
+  );
+}
+
+/** A meal that `details` omits and that a reply in `households` uses is kept as hidden. */
+export function applyEventDetails(
+  event: WeddingEvent,
+  details: EventDetails,
+  households: readonly Household[],
+  now: number,
+): WeddingEvent {
+  const keptMeals = event.meals
+    .filter((meal) => !details.meals.some(({ id }) => id === meal.id))
+    .filter((meal) => isMealUsed(meal, households))
+    .map((meal) => ({ ...meal, hidden: true }));
+  return {
+    ...event,
+    ...pickEventDetails(details),
+    meals: [...details.meals, ...keptMeals],
+    deleteAfter: details.date === event.date ? event.deleteAfter : getExpiryDate(details.date, now),
+  };
+}
