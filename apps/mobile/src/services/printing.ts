@@ -1,3 +1,6 @@
+/** A document declares this margin in `@page`, which Android applies. iOS needs it as an option. */
+export const PAGE_MARGIN_MM = 12;
+
 export interface PrintDocument {
   /** Includes the `.pdf` extension. */
   fileName: string;
