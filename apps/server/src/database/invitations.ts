@@ -1,0 +1,108 @@
+import {
+  validateReply,
+  type CalendarDate,
+  type Guest,
+  type ReplyContent,
+  type ReplyDraft,
+  type ReplyError,
+  type VersionedEvent,
+} from '@rsvp/contract';
+import type { Pool, PoolClient } from 'pg';
+import { toVersionedEvent, type VersionedEventRow } from './events';
+import { runQuery, type Queryable } from './pool';
+import { saveReply } from './replies';
+import { runTransaction } from './transaction';
+
+/** What a guest may see. The household label is private to the couple. */
+export interface Invitation {
+  eventId: string;
+  event: VersionedEvent;
+  deleteAfter: CalendarDate;
+  guests: Guest[];
+  maxParty: number;
+  /** Above 0 with a null `reply` after the server has deleted an acknowledged reply. */
+  serverRevision: number;
+  reply: ReplyContent | null;
+}
+
+export type SubmitReplyResult =
+  | { kind: 'saved' }
+  | { kind: 'notFound' }
+  | { kind: 'closed'; invitation: Invitation }
+  | { kind: 'invalid'; invitation: Invitation; errors: ReplyError[] };
+
+interface InvitationRow extends VersionedEventRow {
+  id: string;
+  delete_after: CalendarDate;
+  guests: Guest[];
+  max_party: number;
+  server_revision: number;
+  reply: ReplyContent | null;
+}
+
+/** Returns null for an unknown or revoked token. */
+export async function getInvitation(
+  database: Queryable,
+  token: string,
+): Promise<Invitation | null> {
+  const [row] = await runQuery<InvitationRow>(
+    database,
+    `SELECT events.id, name, date, list_open, meals, venue, reply_by_date, reply_page_message,
+            events.version, delete_after, guests, max_party, server_revision,
+            (SELECT json_build_object(
+               'attending', attending, 'attendees', attendees, 'dietary', dietary, 'note', note)
+             FROM replies WHERE token = $1) AS reply
+     FROM invites JOIN events ON events.id = invites.event_id
+     WHERE token = $1 AND NOT revoked`,
+    [token],
+  );
+  if (row === undefined) return null;
+  return {
+    eventId: row.id,
+    event: toVersionedEvent(row),
+    deleteAfter: row.delete_after,
+    guests: row.guests,
+    maxParty: row.max_party,
+    serverRevision: row.server_revision,
+    reply: row.reply,
+  };
+}
+
+/**
+ * A statement that waited for a lock still sees the other tables as they were before the wait.
+ * The invite is therefore read in a second statement, which sees a concurrent revocation.
+ */
+async function lockInvitation(client: PoolClient, token: string): Promise<Invitation | null> {
+  const lockedRows = await runQuery(
+    client,
+    `SELECT 1 FROM events
+     WHERE id = (SELECT event_id FROM invites WHERE token = $1) FOR NO KEY UPDATE`,
+    [token],
+  );
+  return lockedRows.length === 0 ? null : getInvitation(client, token);
+}
+
+/** Validates and saves `draft` under the event's lock. `now` is in epoch milliseconds. */
+export function submitReply(
+  database: Pool,
+  token: string,
+  draft: ReplyDraft,
+  now: number,
+): Promise<SubmitReplyResult> {
+  return runTransaction(database, async (client) => {
+    const invitation = await lockInvitation(client, token);
+    if (invitation === null) return { kind: 'notFound' };
+    if (!invitation.event.listOpen) return { kind: 'closed', invitation };
+
+    const validation = validateReply(draft, {
+      guests: invitation.guests,
+      maxParty: invitation.maxParty,
+      meals: invitation.event.meals,
+      previousReply: invitation.reply,
+    });
+    if (validation.kind === 'invalid') return { ...validation, invitation };
+
+    await saveReply(client, { eventId: invitation.eventId, token }, validation.reply, now);
+    return { kind: 'saved' };
+  });
+}

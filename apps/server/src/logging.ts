@@ -1,0 +1,38 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Logger } from 'pino';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Written to the request's log line. */
+    errorCode: string | undefined;
+  }
+}
+
+/**
+ * Returns the codes of `error` and its causes, such as `database_unavailable/55P03`. Messages and
+ * other fields can contain tokens, addresses or reply text, so they are never logged.
+ */
+export function getErrorCode(error: unknown): string {
+  if (!(error instanceof Error)) return 'unknown';
+  const code = 'code' in error && typeof error.code === 'string' ? error.code : error.name;
+  return error.cause === undefined ? code : `${code}/${getErrorCode(error.cause)}`;
+}
+
+/** Adds the code of `error` to the request's log line. A thrown error is recorded automatically. */
+export function recordError(request: FastifyRequest, error: unknown): void {
+  request.errorCode = getErrorCode(error);
+}
+
+/** Logs one line for each response, with the route pattern instead of the URL. */
+export function registerRequestLog(app: FastifyInstance, logger: Logger): void {
+  app.decorateRequest('errorCode');
+  app.addHook('onError', (request, _reply, error, done) => {
+    recordError(request, error);
+    done();
+  });
+  app.addHook('onResponse', ({ method, routeOptions, errorCode }, { statusCode }, done) => {
+    const level = statusCode >= 500 ? 'error' : 'info';
+    logger[level]({ method, route: routeOptions.url, statusCode, errorCode });
+    done();
+  });
+}

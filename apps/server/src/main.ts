@@ -1,0 +1,42 @@
+import closeWithGrace from 'close-with-grace';
+import { pino } from 'pino';
+import { createApp } from './app';
+import { systemClock } from './clock';
+import { parseConfig } from './config';
+import { createPool } from './database/pool';
+import { deleteExpiredData } from './database/retention';
+import { getErrorCode } from './logging';
+import { migrateDatabase } from './migrate';
+import { startRetentionSchedule } from './retention-schedule';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+async function startServer(): Promise<void> {
+  const config = parseConfig(process.env);
+  await migrateDatabase(config.databaseUrl);
+
+  const logger = pino();
+  const database = createPool(config.databaseUrl);
+  const app = createApp({ database, clock: systemClock, config }, logger);
+  const url = await app.listen({ host: config.host, port: config.port });
+  const retentionSchedule = startRetentionSchedule(
+    () => deleteExpiredData(database, systemClock.getTime()),
+    logger,
+  );
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ signal, err: error }) => {
+    if (error === undefined) logger.info({ signal }, 'server stopping');
+    else logger.fatal({ errorCode: getErrorCode(error) }, 'server stopping');
+    await Promise.all([app.close(), retentionSchedule.stop()]);
+    await database.end();
+  });
+  logger.info({ port: new URL(url).port }, 'server listening');
+}
+
+try {
+  await startServer();
+} catch (error) {
+  // No request has been handled yet, so the message holds no personal data.
+  console.error(`The server could not start.\n${error instanceof Error ? error.message : error}`);
+  process.exitCode = 1;
+}
