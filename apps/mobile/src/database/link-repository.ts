@@ -4,6 +4,7 @@ import type { GetRandomBytes } from '../services/random';
 import { isUnlocked } from './entitlement-repository';
 import { findHouseholds } from './household-repository';
 import type { AppDatabase } from './open-database';
+import type { PendingLinkChange } from './sync-records';
 
 /**
  * Queues the invites of `householdIds`, all or none: assigns missing tokens and clears rejections.
@@ -28,5 +29,29 @@ export function queueInvites(
       batch.saveRow(database.households, { ...household, linkToken, rejectionCode: null });
     }
     return { kind: 'queued' };
+  });
+}
+
+/**
+ * Queues a new token for a household, unless one is queued, and returns that replacement. From then
+ * on the old link does not count as published. Returns null if the household has been deleted.
+ */
+export function queueReplacement(
+  database: AppDatabase,
+  householdId: string,
+  getRandomBytes: GetRandomBytes,
+): Promise<PendingLinkChange | null> {
+  return database.writeBatch((batch) => {
+    const household = database.households.getRows().get(householdId);
+    if (household === undefined) return null;
+    if (household.linkToken === null) throw new Error(`household ${householdId} has no linkToken`);
+
+    const queuedReplacement = [...database.pendingReplacements.getRows().values()].find(
+      (replacement) => replacement.householdId === householdId,
+    );
+    const replacement = queuedReplacement ?? { id: generateLinkToken(getRandomBytes), householdId };
+    batch.saveRow(database.pendingReplacements, replacement);
+    batch.saveRow(database.households, { ...household, linkPublished: false });
+    return replacement;
   });
 }

@@ -56,13 +56,13 @@ export function observeLastSyncedAt(database: AppDatabase): Observable<number | 
     .pipe(map((rows) => [...rows.values()][0]?.lastSyncedAt ?? null));
 }
 
+/** `database` must not contain an event. */
 export function createLocalData(
   database: AppDatabase,
   event: WeddingEvent,
   households: readonly Household[],
 ): Promise<void> {
   return database.writeBatch((batch) => {
-    if (findLocalData(database) !== null) throw new Error('database already contains an event');
     const progress = { id: event.id, cursor: 0, acknowledgedCursor: 0, lastSyncedAt: null };
     // Observers are notified in this order, so the event never appears without its households.
     for (const household of households) batch.saveRow(database.households, household);
@@ -80,11 +80,11 @@ function addTableChanges<Row extends Identified>(
   for (const id of deletedIds) batch.deleteRow(table, id);
 }
 
-/** Commits and returns the result of `getChanges`. No other write runs in between. */
-export function updateLocalData<Changes extends LocalChanges>(
+/** Commits the result of `getChanges`. No other write runs between the two. */
+export function updateLocalData(
   database: AppDatabase,
-  getChanges: (localData: LocalData) => Changes,
-): Promise<Changes> {
+  getChanges: (localData: LocalData) => LocalChanges,
+): Promise<void> {
   return database.writeBatch((batch) => {
     const localData = requireLocalData(database);
     const changes = getChanges(localData);
@@ -93,7 +93,6 @@ export function updateLocalData<Changes extends LocalChanges>(
     addTableChanges(batch, database.pendingRevocations, changes.pendingRevocations);
     addTableChanges(batch, database.pendingReplacements, changes.pendingReplacements);
     batch.saveRow(database.syncProgress, { ...localData.progress, ...changes.progress });
-    return changes;
   });
 }
 

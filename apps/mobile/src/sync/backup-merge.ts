@@ -1,0 +1,43 @@
+import type { LocalChanges, LocalData } from '../database/local-data-repository';
+import type { Backup } from '../domain/backup/backup-content';
+import { applyEventDetails } from '../domain/event-changes';
+import type { Household } from '../domain/household';
+
+/** A version is the time of the last edit, or slightly above it. */
+function getLastChangeTime(household: Household): number {
+  const { version, linkSharedAt, lastReminderAt, enteredReply } = household;
+  return Math.max(version, linkSharedAt ?? 0, lastReminderAt ?? 0, enteredReply?.updatedAt ?? 0);
+}
+
+/**
+ * Returns the changes that restore `backup` over a database of the same event, such as one that a
+ * device backup brought without its secret. That database dates from its last sync. A later
+ * `backup` replaces the records that have not changed on this phone since, and deletes nothing.
+ */
+export function mergeBackup(localData: LocalData, backup: Backup): LocalChanges {
+  const { event, households, progress, pendingRevocations } = localData;
+  const restoreFields = { isRestorePending: event.serverState === 'active' };
+  const databaseTime = progress.lastSyncedAt ?? event.createdAt;
+  if (backup.createdAt <= databaseTime) return { event: restoreFields };
+
+  const saved = backup.households.filter((backupHousehold) => {
+    const household = households.get(backupHousehold.id);
+    if (household) return getLastChangeTime(household) <= getLastChangeTime(backupHousehold);
+    const wasDeleted = pendingRevocations.some(
+      ({ householdId }) => householdId === backupHousehold.id,
+    );
+    return !wasDeleted && backupHousehold.createdAt > databaseTime;
+  });
+  const newerEvent = backup.event.version > event.version ? backup.event : event;
+
+  return {
+    event: {
+      ...applyEventDetails(event, newerEvent, [...households.values()], backup.createdAt),
+      ...restoreFields,
+      version: newerEvent.version,
+      invitationTemplate: event.invitationTemplate ?? backup.event.invitationTemplate,
+      reminderTemplate: event.reminderTemplate ?? backup.event.reminderTemplate,
+    },
+    households: { saved },
+  };
+}
