@@ -34,7 +34,7 @@ const proxyListSchema = z
 const booleanSchema = z.stringbool({ truthy: ['true'], falsy: ['false'] });
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: DATABASE_URL_ERROR }),
+  DATABASE_URL: z.string(DATABASE_URL_ERROR).regex(/^postgres(ql)?:\/\//, DATABASE_URL_ERROR),
   PORT: z.coerce
     .number(PORT_ERROR)
     .int(PORT_ERROR)

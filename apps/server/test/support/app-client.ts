@@ -1,6 +1,6 @@
 import type { Invite, InviteRequest, VersionedEvent } from '@rsvp/contract';
-import type { ServerAddress } from './guest-client';
-import { createEvent, createInvite, generateToken } from './records';
+import { submitGuestReply, type ServerAddress } from './guest-client';
+import { ATTENDING_REPLY, createEvent, createInvite, generateToken } from './records';
 
 interface RequestOptions {
   secret?: string;
@@ -27,7 +27,7 @@ export async function sendRequest(
   };
 }
 
-function assertStatus(response: { status: number; body: unknown }, expectedStatus: number) {
+function assertStatus(response: { status: number; body?: unknown }, expectedStatus: number) {
   if (response.status === expectedStatus) return;
   const body = JSON.stringify(response.body);
   throw new Error(`status must be ${expectedStatus}, received ${response.status}: ${body}`);
@@ -76,4 +76,12 @@ export async function publishInvite(client: EventClient, overrides: Partial<Invi
   const invite = createInvite(overrides);
   assertStatus(await client.putInvite(token, invite), 200);
   return { token, invite };
+}
+
+/** Registers an event with one invite, whose household has submitted `ATTENDING_REPLY`. */
+export async function seedReply(server: ServerAddress, overrides: Partial<VersionedEvent> = {}) {
+  const client = await registerEvent(server, overrides);
+  const { token, invite } = await publishInvite(client);
+  assertStatus(await submitGuestReply(server, token, ATTENDING_REPLY), 303);
+  return { client, token, invite };
 }
