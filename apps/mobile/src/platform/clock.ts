@@ -1,0 +1,9 @@
+import type { Clock } from '../services/clock';
+
+export const clock: Clock = {
+  getTime: () => Date.now(),
+  startTimer(delayMs, callback) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
