@@ -1,0 +1,8 @@
+import 'tsx/cjs';
+import { createExpoConfig } from '../../expo-config';
+
+export default createExpoConfig({
+  name: 'RSVP Dev',
+  applicationId: 'app.weddingrsvp.tracker.dev',
+  assetDirectory: '../../assets',
+});
