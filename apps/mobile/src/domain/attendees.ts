@@ -11,7 +11,7 @@ export interface NamedAttendee {
 }
 
 // A reply can arrive for a meal that was deleted on the phone; the next event push restores it.
-function findMeal(meals: readonly Meal[], mealId: string): Meal {
+export function findMeal(meals: readonly Meal[], mealId: string): Meal {
   const meal = meals.find((candidate) => candidate.id === mealId);
   return meal ?? { id: mealId, label: 'Removed meal', hidden: true };
 }
@@ -33,14 +33,7 @@ export function getNonAttendingGuests(household: Household): Guest[] {
   );
 }
 
-export type ReplyConflict = 'exceedsMaxParty' | 'includesRemovedGuest';
-
-/** Returns how the effective reply disagrees with a household that was edited afterwards. */
-export function getReplyConflict(household: Household): ReplyConflict | null {
-  const attendees = getEffectiveReply(household)?.attendees ?? [];
-  const includesRemovedGuest = attendees.some(
-    ({ guestId }) => guestId !== null && !household.guests.some((guest) => guest.id === guestId),
-  );
-  if (includesRemovedGuest) return 'includesRemovedGuest';
-  return attendees.length > household.maxParty ? 'exceedsMaxParty' : null;
+/** Returns the name to show in lists, where a plus-one may have none. */
+export function getDisplayName(attendee: NamedAttendee): string {
+  return attendee.name ?? 'Plus-one';
 }

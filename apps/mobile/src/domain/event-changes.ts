@@ -5,10 +5,10 @@ import {
   getDeleteAfterDate,
   type CalendarDate,
   type EventDetails,
-  type Meal,
 } from '@rsvp/contract';
 import type { WeddingEvent } from './event';
 import type { Household } from './household';
+import { getUsedMealIds } from './meal-usage';
 import { getNextVersion } from './synced-record';
 
 // The server counts retention in UTC days.
@@ -51,14 +51,6 @@ export function buildNewEvent(id: string, details: EventDetails, now: number): W
   };
 }
 
-function isMealUsed(meal: Meal, households: readonly Household[]): boolean {
-  return households.some(({ guestReply, enteredReply }) =>
-    [guestReply, enteredReply].some((reply) =>
-      reply?.attendees.some((attendee) => attendee.mealId === meal.id),
-    ),
-  );
-}
-
 /** A meal that `details` omits and that a reply in `households` uses is kept as hidden. */
 export function applyEventDetails(
   event: WeddingEvent,
@@ -66,9 +58,10 @@ export function applyEventDetails(
   households: readonly Household[],
   now: number,
 ): WeddingEvent {
+  const usedMealIds = getUsedMealIds(households);
   const keptMeals = event.meals
     .filter((meal) => !details.meals.some(({ id }) => id === meal.id))
-    .filter((meal) => isMealUsed(meal, households))
+    .filter((meal) => usedMealIds.has(meal.id))
     .map((meal) => ({ ...meal, hidden: true }));
   return {
     ...event,

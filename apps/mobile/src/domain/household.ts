@@ -69,3 +69,7 @@ export function getDietaryText(household: Household): string {
   if (reply === null || !reply.attending) return '';
   return `${reply.dietary}\n${getRetainedDietary(household)}`.trim();
 }
+
+export function getConfirmedHouseholds(households: readonly Household[]): Household[] {
+  return households.filter((household) => getHouseholdStatus(household) === 'confirmed');
+}

@@ -1,3 +1,5 @@
+import type { Meal } from '@rsvp/contract';
+import { findMeal } from './attendees';
 import {
   getDietaryText,
   getEffectiveReply,
@@ -43,4 +45,28 @@ export function calculateTotals(households: readonly Household[]): Totals {
 
 export function getMealCount(totals: Totals, mealId: string): number {
   return totals.attendeeCountByMealId.get(mealId) ?? 0;
+}
+
+export interface MealCount {
+  meal: Meal;
+  count: number;
+}
+
+/** Returns every meal that is offered or chosen. The counts add up to `totals.attendeeCount`. */
+export function getMealTally(totals: Totals, meals: readonly Meal[]): MealCount[] {
+  const mealIds = new Set([
+    ...meals.map((meal) => meal.id),
+    ...totals.attendeeCountByMealId.keys(),
+  ]);
+  return [...mealIds]
+    .map((mealId) => ({ meal: findMeal(meals, mealId), count: getMealCount(totals, mealId) }))
+    .filter(({ meal, count }) => !meal.hidden || count > 0);
+}
+
+/** Returns 0 only if no household has replied, and 100 only if all have. */
+export function getRepliedPercentage({ householdCountByStatus }: Totals): number {
+  const { confirmed, declined, awaiting } = householdCountByStatus;
+  if (confirmed + declined === 0) return 0;
+  const percentage = Math.round(((confirmed + declined) / (confirmed + declined + awaiting)) * 100);
+  return awaiting === 0 ? percentage : Math.min(99, Math.max(1, percentage));
 }
