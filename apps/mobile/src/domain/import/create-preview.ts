@@ -1,0 +1,42 @@
+import { getDataRows, getHeaderRow, type Layout } from './columns/layout';
+import { createHousehold } from './households/create-household';
+import { detectEmptyHouseholdRule, groupEntries } from './households/group-entries';
+import type { ImportPreview } from './households/import-preview';
+import { getNonGuestReason } from './households/non-guest-rows';
+import { readExportedRows } from './households/own-spreadsheet';
+import { readEntries } from './households/read-entries';
+import { createSkippedRow, type SkippedRow, type SkipReason } from './households/skipped-row';
+import { getFilledCells, type Sheet, type SheetRow } from './sheets/sheet';
+
+function skipRow(row: SheetRow, reason: SkipReason): SkippedRow {
+  return createSkippedRow(row.rowNumber, reason, getFilledCells(row)[0]);
+}
+
+/** Every non-empty row except the header ends up in a household or in `skippedRows`. */
+export function createPreview(sheet: Sheet, layout: Layout): ImportPreview {
+  const headerRow = getHeaderRow(sheet, layout.headerIndex);
+  const rowsAboveHeader = sheet.rows.slice(0, layout.headerIndex ?? 0);
+  const nonGuestRows = rowsAboveHeader.map((row) => skipRow(row, 'aboveHeader'));
+  const guestRows: SheetRow[] = [];
+  for (const row of getDataRows(sheet, layout.headerIndex)) {
+    const reason = getNonGuestReason(row, headerRow);
+    if (reason === null) guestRows.push(row);
+    else nonGuestRows.push(skipRow(row, reason));
+  }
+
+  const exportedRows = readExportedRows(guestRows, headerRow);
+  const entries = readEntries(exportedRows.otherRows, layout.roles);
+  const likelierRule = detectEmptyHouseholdRule(entries);
+  const emptyHouseholdRule = likelierRule && (layout.emptyHouseholdRule ?? likelierRule);
+  const results = [
+    ...exportedRows.results,
+    ...groupEntries(entries, emptyHouseholdRule).map(createHousehold),
+  ];
+
+  const skippedRows = [...nonGuestRows, ...results.flatMap((result) => result.skippedRows)];
+  return {
+    households: results.flatMap(({ household }) => household ?? []),
+    skippedRows: skippedRows.sort((left, right) => left.rowNumber - right.rowNumber),
+    emptyHouseholdRule,
+  };
+}
