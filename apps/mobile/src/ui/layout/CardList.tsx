@@ -1,8 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Separator } from '../Card';
 import { createStylesHook, RADIUS, SPACING } from '../theme';
+import { ScrollBody } from './ScrollBody';
 
 const ESTIMATED_ROW_HEIGHT = 69;
 
@@ -12,6 +13,10 @@ interface CardListProps<Item> {
   renderRow: (item: Item) => ReactNode;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** Stands below the header while `items` is empty. */
+  emptyState?: ReactNode;
+  /** Identifies the search or filter behind `items`. A change scrolls to the top. */
+  filterKey?: string;
 }
 
 /** A virtualized list whose rows form one card. */
@@ -19,8 +24,16 @@ export function CardList<Item extends { id: string }>({
   items,
   renderRow,
   header,
+  emptyState,
+  filterKey,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
+  const listRef = useRef<LegendListRef>(null);
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (list?.getState().scroll) void list.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const isFirst = index === 0;
@@ -33,8 +46,17 @@ export function CardList<Item extends { id: string }>({
     );
   }
 
+  if (items.length === 0) {
+    return (
+      <ScrollBody>
+        {header}
+        {emptyState}
+      </ScrollBody>
+    );
+  }
   return (
     <LegendList
+      ref={listRef}
       data={items}
       keyExtractor={getItemId}
       renderItem={renderItem}

@@ -1,0 +1,1 @@
+export { NewHouseholdScreen as default } from '../../features/household-editor/NewHouseholdScreen';

@@ -1,0 +1,1 @@
+export { QrCardsScreen as default } from '../features/sending/QrCardsScreen';

@@ -1,0 +1,1 @@
+export { SendInvitationsScreen as default } from '../features/sending/SendInvitationsScreen';

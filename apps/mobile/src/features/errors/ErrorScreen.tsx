@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import type { HeroProps } from '../../ui/Hero';
+import { Screen } from '../../ui/layout/Screen';
+import { ScrollBody } from '../../ui/layout/ScrollBody';
+
+interface ErrorScreenProps extends HeroProps {
+  actionLabel: string;
+  onAction: () => void;
+}
+
+export function ErrorScreen({
+  actionLabel,
+  onAction,
+  ...heroProps
+}: ErrorScreenProps): ReactElement {
+  return (
+    <Screen navigationBar="none">
+      <ScrollBody>
+        <EmptyState {...heroProps}>
+          <Button label={actionLabel} onPress={onAction} />
+        </EmptyState>
+      </ScrollBody>
+    </Screen>
+  );
+}

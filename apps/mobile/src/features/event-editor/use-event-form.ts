@@ -1,0 +1,35 @@
+import { formatCalendarDate, type CalendarDate, type EventDetails } from '@rsvp/contract';
+import { getExpiryDate } from '../../domain/event-changes';
+import { getLocalDate } from '../../domain/time-format';
+import { useServices } from '../../services/services-context';
+import { useEditorForm, type EditorForm } from '../shared/use-editor-form';
+import { toEventDetails, type EventFormValues } from './event-form-values';
+
+export type EventForm = EditorForm<EventFormValues>['form'];
+
+/** Calls `saveDetails` with valid input, after a confirmation if the date was moved to the past. */
+export function useEventForm(
+  getInitialValues: () => EventFormValues,
+  saveDetails: (details: EventDetails) => Promise<void>,
+): EditorForm<EventFormValues> {
+  const { clock, dialogs } = useServices();
+
+  async function confirmDate(date: CalendarDate): Promise<boolean> {
+    const now = clock.getTime();
+    if (date >= getLocalDate(now)) return true;
+    const deletionDate = formatCalendarDate(getExpiryDate(date, now));
+    return dialogs.requestConfirmation({
+      title: 'This date has passed',
+      message: `With ${formatCalendarDate(date)} as your date, reply links stop working on ${deletionDate}.`,
+      confirmLabel: 'Use this date',
+      cancelLabel: 'Change date',
+    });
+  }
+
+  return useEditorForm(getInitialValues, async (values, initialValues) => {
+    const details = toEventDetails(values);
+    if (details.date === initialValues.date || (await confirmDate(details.date))) {
+      await saveDetails(details);
+    }
+  });
+}

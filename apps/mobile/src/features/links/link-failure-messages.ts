@@ -1,0 +1,46 @@
+import { LIMITS } from '@rsvp/contract';
+import { formatNumber } from '../../domain/text-format';
+import type { DialogMessage } from '../../services/dialogs';
+import { READ_ONLY_MESSAGE } from '../shared/use-write-result';
+
+const FAILURE_MESSAGES = {
+  notOnline: {
+    title: 'Your event is not yet online',
+    message: 'Links can be shared once it is. Connect to the internet and try again.',
+  },
+  offline: {
+    title: 'Can’t reach our server',
+    message: 'A new link needs a connection. Check your internet and try again.',
+  },
+  unavailable: {
+    title: 'Links aren’t available',
+    message: 'This phone can no longer manage this event’s links. The Dashboard says why.',
+  },
+  unknown: {
+    title: 'The connection dropped',
+    message:
+      'The old link may still work. Once you’re online, open this household: if it doesn’t say “Link not shared yet”, replace the link again.',
+  },
+  readOnly: READ_ONLY_MESSAGE,
+} satisfies Record<string, DialogMessage>;
+
+type LinkFailure = { kind: keyof typeof FAILURE_MESSAGES } | { kind: 'rejected'; code: string };
+
+export function getRejectionMessage(code: string | null): DialogMessage {
+  const title = 'Our server didn’t accept this link';
+  if (code === 'invite_limit_exceeded') {
+    const limit = formatNumber(LIMITS.activeInvitesPerEvent);
+    return { title, message: `An event can have ${limit} links. Delete a household to make room.` };
+  }
+  if (code === 'token_limit_exceeded') {
+    const limit = formatNumber(LIMITS.tokensPerEvent);
+    return { title, message: `An event can create ${limit} links in all, and yours has done so.` };
+  }
+  return { title, message: 'Edit the household, save it and try again.' };
+}
+
+export function getLinkFailureMessage(failure: LinkFailure): DialogMessage {
+  return failure.kind === 'rejected'
+    ? getRejectionMessage(failure.code)
+    : FAILURE_MESSAGES[failure.kind];
+}
