@@ -39,7 +39,11 @@ export function AttendeeFields({ form }: { form: FormState }): VNode {
       <Question
         fieldName="attendee"
         heading={texts.form.attendeesQuestion}
-        hint={maxParty === guests.length ? undefined : texts.form.formatPartyLimit(maxParty)}
+        hint={
+          guests.length > maxParty
+            ? texts.form.formatPartyLimit(maxParty)
+            : texts.form.attendeesHint
+        }
         error={findFieldError(form, 'attendee')}
       >
         {slots.map((slot, slotIndex) => (

@@ -22,7 +22,9 @@ export function RetryForm({
           <input key={name + value} type="hidden" name={name} value={value} />
         )),
       )}
-      <Notice tone="warning" heading={texts.failures.draftKept} />
+      <Notice tone="warning" heading={texts.failures.draftKept.heading}>
+        <p>{texts.failures.draftKept.hint}</p>
+      </Notice>
       <button class="button" type="submit">
         {texts.failures.retry}
       </button>

@@ -8,7 +8,7 @@ export const GERMAN_TEXTS: Texts = {
     heading: { singular: 'Du bist eingeladen', plural: 'Ihr seid eingeladen' },
     linkPreview: 'Öffne deine Einladung und sag uns, ob du dabei bist.',
     formatDate: (date) => date,
-    formatDateWithWeekday: (weekday, date) => `${weekday}, ${date}`,
+    weekdaySeparator: ', ',
   },
   form: {
     attendingQuestion: { singular: 'Feierst du mit uns?', plural: 'Feiert ihr mit uns?' },
@@ -16,6 +16,7 @@ export const GERMAN_TEXTS: Texts = {
     yes: 'Ja, sehr gerne',
     no: 'Nein, leider nicht',
     attendeesQuestion: 'Wer ist dabei?',
+    attendeesHint: 'Bitte Personen ankreuzen und je ein Gericht wählen',
     formatPartyLimit: (maxParty) =>
       maxParty === 1
         ? 'Diese Einladung gilt für eine Person'
@@ -87,8 +88,10 @@ export const GERMAN_TEXTS: Texts = {
       heading: 'Wir konnten diese Antwort nicht lesen',
       hint: 'Bitte öffne deine Einladung und antworte noch einmal.',
     },
-    draftKept:
-      'Deine Antwort ist noch nicht bestätigt. Alle Angaben bleiben auf dieser Seite erhalten.',
+    draftKept: {
+      heading: 'Deine Antwort ist noch nicht bestätigt',
+      hint: 'Alle Angaben bleiben auf dieser Seite erhalten.',
+    },
     retry: 'Erneut versuchen',
   },
   navigation: {
@@ -106,7 +109,7 @@ export const GERMAN_TEXTS: Texts = {
       'Das Paar, in seiner App. Es kann Namen, Gerichte und Allergien ans Catering weitergeben und für die Sitzordnung verwenden. Wer deinen Link hat, kann deine Antwort sehen und ändern. Teile ihn deshalb nur in deinem Haushalt.',
     retentionHeading: 'Wann es gelöscht wird',
     formatRetention: (date) =>
-      `Deine Antwort liegt auf einem Server in der EU. Sobald die Liste geschlossen ist und das Paar deine Antwort erhalten hat, wird sie dort nach ${REPLY_RETENTION_DAYS} Tagen gelöscht. Nach dem ${date} wird alles zu dieser Hochzeit vom Server gelöscht. Das Paar behält seine eigene Kopie.`,
+      `Deine Antwort liegt auf einem Server in der EU. Sobald die Liste geschlossen ist und das Paar deine Antwort erhalten hat, wird sie dort nach ${REPLY_RETENTION_DAYS} Tagen gelöscht. Am ${date} wird alles zu dieser Hochzeit vom Server gelöscht. Das Paar behält seine eigene Kopie.`,
     removalHeading: 'Ändern oder löschen',
     removal:
       'Du kannst deine Antwort ändern, bis die Liste geschlossen wird. Sollen Namen und Antwort früher gelöscht werden, bitte das Paar, deine Einladung zu löschen.',

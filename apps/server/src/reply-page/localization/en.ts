@@ -8,7 +8,7 @@ export const ENGLISH_TEXTS = {
     heading: { singular: 'You’re invited', plural: 'You’re invited' },
     linkPreview: 'Open your invitation and let us know if you can come.',
     formatDate: (date: string) => date,
-    formatDateWithWeekday: (weekday: string, date: string) => `${weekday} ${date}`,
+    weekdaySeparator: ' ',
   },
   form: {
     attendingQuestion: { singular: 'Will you join us?', plural: 'Will you join us?' },
@@ -16,6 +16,7 @@ export const ENGLISH_TEXTS = {
     yes: 'Yes, with pleasure',
     no: 'No, with regret',
     attendeesQuestion: 'Who’s coming?',
+    attendeesHint: 'Tick each person and choose their meal',
     formatPartyLimit: (maxParty: number): string =>
       maxParty === 1
         ? 'This invitation is for one person'
@@ -87,7 +88,10 @@ export const ENGLISH_TEXTS = {
       heading: 'We couldn’t read that reply',
       hint: 'Please open your invitation and send it again.',
     },
-    draftKept: 'Your reply hasn’t been confirmed yet. Everything you entered is kept on this page.',
+    draftKept: {
+      heading: 'Your reply hasn’t been confirmed yet',
+      hint: 'Everything you entered is kept on this page.',
+    },
     retry: 'Try again',
   },
   navigation: {
@@ -105,7 +109,7 @@ export const ENGLISH_TEXTS = {
       'The couple, in their app. They may pass names, meals and allergies to their caterer and use them for the seating plan. Anyone with your link can see and change your reply, so keep it within your household.',
     retentionHeading: 'When it is deleted',
     formatRetention: (date: string) =>
-      `Your reply is held on a server in the EU. Once the list is closed and the couple has received your reply, it is deleted there after ${REPLY_RETENTION_DAYS} days. Everything about this wedding is deleted from the server after ${date}. The couple keeps their own copy.`,
+      `Your reply is held on a server in the EU. Once the list is closed and the couple has received your reply, it is deleted there after ${REPLY_RETENTION_DAYS} days. Everything about this wedding is deleted from the server on ${date}. The couple keeps their own copy.`,
     removalHeading: 'Changing or removing it',
     removal:
       'You can change your reply until the list closes. To have your names and reply erased sooner, ask the couple to delete your invitation.',

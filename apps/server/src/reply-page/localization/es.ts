@@ -8,7 +8,7 @@ export const SPANISH_TEXTS: Texts = {
     heading: { singular: 'Te invitamos', plural: 'Os invitamos' },
     linkPreview: 'Abre tu invitación y dinos si puedes venir.',
     formatDate: (date) => date,
-    formatDateWithWeekday: (weekday, date) => `${weekday}, ${date}`,
+    weekdaySeparator: ', ',
   },
   form: {
     attendingQuestion: { singular: '¿Nos acompañas?', plural: '¿Nos acompañáis?' },
@@ -16,6 +16,7 @@ export const SPANISH_TEXTS: Texts = {
     yes: 'Sí, con mucho gusto',
     no: 'No, sintiéndolo mucho',
     attendeesQuestion: '¿Quién viene?',
+    attendeesHint: 'Marca a cada persona y elige su plato',
     formatPartyLimit: (maxParty) =>
       maxParty === 1
         ? 'Esta invitación es para una persona'
@@ -87,8 +88,10 @@ export const SPANISH_TEXTS: Texts = {
       heading: 'No hemos podido leer esta respuesta',
       hint: 'Abre tu invitación y responde de nuevo.',
     },
-    draftKept:
-      'Tu respuesta aún no está confirmada. Todo lo que has escrito se conserva en esta página.',
+    draftKept: {
+      heading: 'Tu respuesta aún no está confirmada',
+      hint: 'Todo lo que has escrito se conserva en esta página.',
+    },
     retry: 'Volver a intentarlo',
   },
   navigation: {
@@ -106,7 +109,7 @@ export const SPANISH_TEXTS: Texts = {
       'La pareja, en su aplicación. Puede comunicar los nombres, los platos y las alergias a su catering y usarlos para organizar las mesas. Cualquiera que tenga tu enlace puede ver y cambiar tu respuesta, así que compártelo solo con los tuyos.',
     retentionHeading: 'Cuándo se borra',
     formatRetention: (date) =>
-      `Tu respuesta se guarda en un servidor de la UE. Una vez que la lista está cerrada y la pareja ha recibido tu respuesta, se borra de allí a los ${REPLY_RETENTION_DAYS} días. Todo lo relativo a esta boda se borra del servidor después del ${date}. La pareja conserva su propia copia.`,
+      `Tu respuesta se guarda en un servidor de la UE. Una vez que la lista está cerrada y la pareja ha recibido tu respuesta, se borra de allí a los ${REPLY_RETENTION_DAYS} días. Todo lo relativo a esta boda se borra del servidor el ${date}. La pareja conserva su propia copia.`,
     removalHeading: 'Cambiarla o eliminarla',
     removal:
       'Puedes cambiar tu respuesta hasta que se cierre la lista. Si quieres que los nombres y la respuesta se borren antes, pide a la pareja que elimine tu invitación.',

@@ -10,7 +10,7 @@ export const FRENCH_TEXTS: Texts = {
     linkPreview: 'Ouvrez votre invitation et dites-nous si vous serez des nôtres.',
     // Intl omits the ordinal suffix of the first day of a month.
     formatDate: (date) => date.replace(/^1 /, '1er '),
-    formatDateWithWeekday: (weekday, date) => `${weekday} ${date}`,
+    weekdaySeparator: ' ',
   },
   form: {
     attendingQuestion: {
@@ -21,6 +21,7 @@ export const FRENCH_TEXTS: Texts = {
     yes: 'Oui, avec plaisir',
     no: 'Non, malheureusement',
     attendeesQuestion: 'Qui sera là\u00A0?',
+    attendeesHint: 'Cochez chaque personne et choisissez son plat',
     formatPartyLimit: (maxParty) =>
       maxParty === 1
         ? 'Cette invitation est pour une personne'
@@ -93,8 +94,10 @@ export const FRENCH_TEXTS: Texts = {
       heading: 'Nous n’avons pas pu lire cette réponse',
       hint: 'Ouvrez votre invitation et répondez à nouveau.',
     },
-    draftKept:
-      'Votre réponse n’est pas encore confirmée. Tout ce que vous avez saisi est conservé sur cette page.',
+    draftKept: {
+      heading: 'Votre réponse n’est pas encore confirmée',
+      hint: 'Tout ce que vous avez saisi est conservé sur cette page.',
+    },
     retry: 'Réessayer',
   },
   navigation: {
@@ -112,7 +115,7 @@ export const FRENCH_TEXTS: Texts = {
       'Les mariés, dans leur application. Ils peuvent transmettre les noms, les plats et les allergies à leur traiteur et s’en servir pour le plan de table. Toute personne ayant votre lien peut voir et modifier votre réponse\u00A0: ne le partagez qu’au sein de votre foyer.',
     retentionHeading: 'Quand elle est supprimée',
     formatRetention: (date) =>
-      `Votre réponse est conservée sur un serveur situé dans l’UE. Une fois la liste close et votre réponse reçue par les mariés, elle en est supprimée au bout de ${REPLY_RETENTION_DAYS} jours. Tout ce qui concerne ce mariage est supprimé du serveur après le ${date}. Les mariés gardent leur propre copie.`,
+      `Votre réponse est conservée sur un serveur situé dans l’UE. Une fois la liste close et votre réponse reçue par les mariés, elle en est supprimée au bout de ${REPLY_RETENTION_DAYS} jours. Tout ce qui concerne ce mariage est supprimé du serveur le ${date}. Les mariés gardent leur propre copie.`,
     removalHeading: 'La modifier ou l’effacer',
     removal:
       'Vous pouvez modifier votre réponse jusqu’à la clôture de la liste. Pour faire effacer vos noms et votre réponse plus tôt, demandez aux mariés de supprimer votre invitation.',

@@ -14,7 +14,7 @@ export const ITALIAN_TEXTS: Texts = {
     linkPreview: 'Apri il tuo invito e facci sapere se ci sarai.',
     // Intl omits the ordinal indicator of the first day of a month.
     formatDate: (date) => date.replace(/^1 /, '1º '),
-    formatDateWithWeekday: (weekday, date) => `${weekday} ${date}`,
+    weekdaySeparator: ' ',
   },
   form: {
     attendingQuestion: { singular: 'Sarai dei nostri?', plural: 'Sarete dei nostri?' },
@@ -22,6 +22,7 @@ export const ITALIAN_TEXTS: Texts = {
     yes: 'Sì, con piacere',
     no: 'No, purtroppo',
     attendeesQuestion: 'Chi ci sarà?',
+    attendeesHint: 'Seleziona ogni persona e scegli il suo piatto',
     formatPartyLimit: (maxParty) =>
       maxParty === 1
         ? 'Questo invito è per una persona'
@@ -92,8 +93,10 @@ export const ITALIAN_TEXTS: Texts = {
       heading: 'Non siamo riusciti a leggere la risposta',
       hint: 'Apri il tuo invito e rispondi di nuovo.',
     },
-    draftKept:
-      'La tua risposta non è ancora confermata. Tutto ciò che hai inserito resta su questa pagina.',
+    draftKept: {
+      heading: 'La tua risposta non è ancora confermata',
+      hint: 'Tutto ciò che hai inserito resta su questa pagina.',
+    },
     retry: 'Riprova',
   },
   navigation: {
@@ -111,7 +114,7 @@ export const ITALIAN_TEXTS: Texts = {
       'Gli sposi, nella loro app. Possono comunicare nomi, piatti e allergie al catering e usarli per la disposizione dei tavoli. Chiunque abbia il tuo link può vedere e modificare la risposta, quindi condividilo solo in famiglia.',
     retentionHeading: 'Quando viene cancellata',
     formatRetention: (date) =>
-      `La tua risposta è conservata su un server nell’UE. Quando la lista è chiusa e gli sposi hanno ricevuto la risposta, questa viene cancellata dal server dopo ${REPLY_RETENTION_DAYS} giorni. Tutto ciò che riguarda questo matrimonio viene cancellato dal server dopo ${addArticle(date)}. Gli sposi conservano la propria copia.`,
+      `La tua risposta è conservata su un server nell’UE. Quando la lista è chiusa e gli sposi hanno ricevuto la risposta, questa viene cancellata dal server dopo ${REPLY_RETENTION_DAYS} giorni. Tutto ciò che riguarda questo matrimonio viene cancellato dal server ${addArticle(date)}. Gli sposi conservano la propria copia.`,
     removalHeading: 'Modificarla o eliminarla',
     removal:
       'Puoi modificare la risposta fino alla chiusura della lista. Per far cancellare prima i nomi e la risposta, chiedi agli sposi di eliminare il tuo invito.',

@@ -7,14 +7,16 @@ export interface Language {
   /** The ISO 639-1 code. */
   code: string;
   texts: Texts;
-  listFormat: Intl.ListFormat;
   formatDate(date: CalendarDate): string;
-  formatDateWithWeekday(date: CalendarDate): string;
+  formatWeekday(date: CalendarDate): string;
+  /** Returns the word before the last of `names`. In Spanish it depends on that name. */
+  getConjunction(names: string[]): string;
 }
 
 const DATE_CACHE_SIZE = 4000;
 
 export function createLanguage(code: string, texts: Texts): Language {
+  const listFormat = new Intl.ListFormat(texts.locale);
   const dateCache = new LRUCache<string, string>({ max: DATE_CACHE_SIZE });
 
   function getCachedDateText(date: CalendarDate, format: DateFormat): string {
@@ -27,17 +29,13 @@ export function createLanguage(code: string, texts: Texts): Language {
     return dateText;
   }
 
-  function formatDate(date: CalendarDate): string {
-    return texts.invitation.formatDate(getCachedDateText(date, 'long'));
-  }
-
-  function formatDateWithWeekday(date: CalendarDate): string {
-    const weekday = getCachedDateText(date, 'weekday');
-    return texts.invitation.formatDateWithWeekday(weekday, formatDate(date));
-  }
-
-  const listFormat = new Intl.ListFormat(texts.locale);
-  return { code, texts, listFormat, formatDate, formatDateWithWeekday };
+  return {
+    code,
+    texts,
+    formatDate: (date) => texts.invitation.formatDate(getCachedDateText(date, 'long')),
+    formatWeekday: (date) => getCachedDateText(date, 'weekday'),
+    getConjunction: (names) => listFormat.formatToParts(names).at(-2)?.value.trim() ?? '',
+  };
 }
 
 /** Selects the variant of a text that addresses all of `guests`. */

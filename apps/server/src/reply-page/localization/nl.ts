@@ -8,7 +8,7 @@ export const DUTCH_TEXTS: Texts = {
     heading: { singular: 'Je bent uitgenodigd', plural: 'Jullie zijn uitgenodigd' },
     linkPreview: 'Open je uitnodiging en laat ons weten of je erbij bent.',
     formatDate: (date) => date,
-    formatDateWithWeekday: (weekday, date) => `${weekday} ${date}`,
+    weekdaySeparator: ' ',
   },
   form: {
     attendingQuestion: {
@@ -19,6 +19,7 @@ export const DUTCH_TEXTS: Texts = {
     yes: 'Ja, heel graag',
     no: 'Nee, helaas niet',
     attendeesQuestion: 'Wie komen er?',
+    attendeesHint: 'Vink aan wie er komt en kies per persoon een gerecht',
     formatPartyLimit: (maxParty) =>
       maxParty === 1
         ? 'Deze uitnodiging is voor één persoon'
@@ -90,8 +91,10 @@ export const DUTCH_TEXTS: Texts = {
       heading: 'We konden dit antwoord niet lezen',
       hint: 'Open je uitnodiging en antwoord opnieuw.',
     },
-    draftKept:
-      'Je antwoord is nog niet bevestigd. Alles wat je hebt ingevuld, blijft op deze pagina bewaard.',
+    draftKept: {
+      heading: 'Je antwoord is nog niet bevestigd',
+      hint: 'Alles wat je hebt ingevuld, blijft op deze pagina bewaard.',
+    },
     retry: 'Opnieuw proberen',
   },
   navigation: {
@@ -109,7 +112,7 @@ export const DUTCH_TEXTS: Texts = {
       'Het bruidspaar, in de app. Zij kunnen namen, gerechten en allergieën doorgeven aan de cateraar en gebruiken voor de tafelschikking. Iedereen met jouw link kan je antwoord zien en wijzigen, dus deel hem alleen binnen je huishouden.',
     retentionHeading: 'Wanneer het wordt verwijderd',
     formatRetention: (date) =>
-      `Je antwoord staat op een server in de EU. Zodra de lijst gesloten is en het bruidspaar je antwoord heeft ontvangen, wordt het daar na ${REPLY_RETENTION_DAYS} dagen verwijderd. Na ${date} wordt alles over deze bruiloft van de server verwijderd. Het bruidspaar houdt een eigen kopie.`,
+      `Je antwoord staat op een server in de EU. Zodra de lijst gesloten is en het bruidspaar je antwoord heeft ontvangen, wordt het daar na ${REPLY_RETENTION_DAYS} dagen verwijderd. Op ${date} wordt alles over deze bruiloft van de server verwijderd. Het bruidspaar houdt een eigen kopie.`,
     removalHeading: 'Wijzigen of wissen',
     removal:
       'Je kunt je antwoord wijzigen totdat de lijst sluit. Wil je dat de namen en het antwoord eerder worden gewist, vraag het bruidspaar dan je uitnodiging te verwijderen.',

@@ -23,6 +23,8 @@ export const BASE_STYLES = css`
     background: var(--background);
     color: var(--text);
     font: 1rem/1.4 var(--textFont);
+    /* Scripts that have no italic, such as Arabic and Chinese, stay upright. */
+    font-synthesis: weight;
     overflow-wrap: anywhere;
   }
   @media (min-width: 48rem) {
@@ -97,5 +99,11 @@ export const BASE_STYLES = css`
     margin-top: 13px;
     border-top: 1px solid var(--border);
     text-wrap: balance;
+  }
+  @media (max-width: 23rem) {
+    footer nav a {
+      padding-inline: 3px;
+      font-size: 0.75rem;
+    }
   }
 `;

@@ -71,10 +71,19 @@ export const CONTROL_STYLES = css`
     color: inherit;
     font: inherit;
   }
+  .text-input:focus-visible {
+    outline-offset: -1px;
+  }
   textarea.text-input {
     min-height: 6rem;
     resize: vertical;
-    field-sizing: content;
+  }
+  @supports (field-sizing: content) {
+    textarea.text-input {
+      max-height: 70vh;
+      field-sizing: content;
+      resize: none;
+    }
   }
   .field-label {
     font-size: 0.9375rem;

@@ -10,6 +10,7 @@ export const FORM_STYLES = css`
   }
   legend + .hint {
     margin-bottom: 12px;
+    text-wrap: balance;
   }
   /* A link to a control scrolls its label and its error into view too. */
   input,

@@ -4,7 +4,7 @@ export const INVITATION_STYLES = css`
   .invitation {
     --archRadius: calc(min(100vw, var(--pageWidth)) / 2 - var(--pageMargin));
     position: relative;
-    padding: 19% 28px 36px;
+    padding: 19% 8% 36px;
     border: 1px solid var(--border);
     border-radius: var(--archRadius) var(--archRadius) 14px 14px;
     background: var(--surface);
@@ -35,11 +35,11 @@ export const INVITATION_STYLES = css`
   }
   .invitation h1 {
     margin: 8px 0 12px;
-    font-size: 2.875rem;
+    font-size: clamp(2.375rem, 12vw, 3.375rem);
     line-height: 1.05;
   }
   .invitation h1.long {
-    font-size: 2rem;
+    font-size: clamp(1.75rem, 8.5vw, 2.375rem);
     line-height: 1.1;
   }
   .event-date::first-letter {
@@ -65,8 +65,9 @@ export const INVITATION_STYLES = css`
     margin: 16px auto 14px;
     border-top: 1px solid var(--ornamentAccent);
   }
-  /* A name breaks across lines only if it is wider than the card. */
-  .guest-names bdi {
+  /* A date or a name breaks across lines only if it is wider than the card. */
+  .event-date time,
+  .guest-names span {
     display: inline-block;
   }
   .couple-message {
@@ -99,6 +100,7 @@ export const INVITATION_STYLES = css`
   }
   .summary .footnote {
     width: 100%;
+    text-align: end;
   }
   .footnote {
     display: block;
