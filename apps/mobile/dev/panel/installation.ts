@@ -1,7 +1,7 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import { openDatabase } from '../../src/database/open-database';
 import { createBrowserServices } from '../browser/browser-services';
-import { closeLokiAdapter } from '../browser/database-adapter';
+import { closeLokiAdapter, deleteLokiDatabase } from '../browser/database-adapter';
 import { sendPanelCommand } from '../browser/panel-commands';
 import { getPreviewSettings, updatePreviewSettings } from '../browser/preview-settings';
 import { deleteAllSecrets } from '../browser/secret-store';
@@ -9,17 +9,17 @@ import { loadWedding } from '../samples/load-wedding';
 import type { SampleWedding } from '../samples/sample-wedding';
 
 /** Restarts the app on the data of `installationId`, and deletes the previous installation's. */
-function switchInstallation(installationId: string): void {
+async function switchInstallation(installationId: string): Promise<void> {
   const previousId = getPreviewSettings().installationId;
   updatePreviewSettings({ installationId });
   deleteAllSecrets(previousId);
-  indexedDB.deleteDatabase(previousId);
+  await deleteLokiDatabase(previousId);
   sendPanelCommand('restartApp');
 }
 
 /** Like a reinstall, it leaves the server's copy and the store's purchase in place. */
-export function resetApp(): void {
-  switchInstallation(crypto.randomUUID());
+export async function resetApp(): Promise<void> {
+  await switchInstallation(crypto.randomUUID());
 }
 
 export function removeSecrets(): void {
@@ -41,5 +41,5 @@ export async function installSample(wedding: SampleWedding): Promise<void> {
   await loadWedding(database, services, wedding);
   if (adapter !== undefined) await closeLokiAdapter(adapter);
   updatePreviewSettings({ transactionState: wedding.isUnlocked ? 'finished' : 'none' });
-  switchInstallation(installationId);
+  await switchInstallation(installationId);
 }

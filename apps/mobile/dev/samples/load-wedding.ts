@@ -5,29 +5,26 @@ import {
   createHouseholds,
   getHouseholds,
   requireHousehold,
-  setLastReminderAt,
-  setLinkSharedAt,
 } from '../../src/database/household-repository';
+import { updateLocalData } from '../../src/database/local-data-repository';
 import type { AppDatabase } from '../../src/database/open-database';
 import { markRepliesSeen, saveEnteredReply } from '../../src/database/reply-repository';
 import { generateId, getReplyLink } from '../../src/domain/identifiers';
+import { sendInBatches } from '../../src/sync/send-in-batches';
 import { createSyncEngine, type SyncEngine } from '../../src/sync/sync-engine';
 import type { SyncServices } from '../../src/sync/sync-scheduler';
+import { backdateHousehold } from './backdate-household';
 import { buildReplyContent, submitReplyForm } from './sample-replies';
 import type { SampleHousehold, SampleWedding } from './sample-wedding';
 
-const MS_PER_DAY = 86_400_000;
+type IdentifiedHousehold = SampleHousehold & { id: string };
 
 interface LoadContext {
   database: AppDatabase;
   services: SyncServices;
   engine: SyncEngine;
   meals: Meal[];
-  households: (SampleHousehold & { id: string })[];
-}
-
-function getTimeDaysAgo({ clock }: SyncServices, dayCount: number): number {
-  return clock.getTime() - dayCount * MS_PER_DAY;
+  households: IdentifiedHousehold[];
 }
 
 function buildEventDetails(
@@ -60,19 +57,10 @@ async function addHouseholds({ database, services, households }: LoadContext): P
   await createHouseholds(database, details, services.clock.getTime());
 }
 
-async function shareLinks({ database, services, engine, households }: LoadContext): Promise<void> {
+async function publishLinks({ engine, households }: LoadContext): Promise<void> {
   const sharedHouseholds = households.filter(({ sharedDaysAgo }) => sharedDaysAgo !== undefined);
   const { kind } = await engine.publishLinks(sharedHouseholds.map(({ id }) => id));
   if (kind !== 'published') throw new Error(`publishLinks must return published, received ${kind}`);
-
-  for (const { id, sharedDaysAgo, remindedDaysAgo } of households) {
-    if (sharedDaysAgo !== undefined) {
-      await setLinkSharedAt(database, [id], getTimeDaysAgo(services, sharedDaysAgo));
-    }
-    if (remindedDaysAgo !== undefined) {
-      await setLastReminderAt(database, id, getTimeDaysAgo(services, remindedDaysAgo));
-    }
-  }
 }
 
 async function enterReplies({ database, services, meals, households }: LoadContext): Promise<void> {
@@ -80,25 +68,34 @@ async function enterReplies({ database, services, meals, households }: LoadConte
     if (enteredReply === undefined) continue;
     const replyContext = { ...requireHousehold(database, id), meals, previousReply: null };
     const content = buildReplyContent(enteredReply, replyContext);
-    await saveEnteredReply(database, id, content, getTimeDaysAgo(services, 6));
+    await saveEnteredReply(database, id, content, services.clock.getTime());
   }
 }
 
 async function receiveReplies(context: LoadContext, field: 'reply' | 'unseenReply'): Promise<void> {
   const { database, services, engine, meals } = context;
-  for (const household of context.households) {
+
+  async function submitReply(household: IdentifiedHousehold): Promise<void> {
     const reply = household[field];
     const { linkToken, guests, maxParty } = requireHousehold(database, household.id);
-    if (reply === undefined || linkToken === null) continue;
+    if (reply === undefined || linkToken === null) return;
+    const replyLink = getReplyLink(services.serverUrl, linkToken);
     const replyContext = { guests, maxParty, meals, previousReply: null };
-    await submitReplyForm(
-      services.fetch,
-      getReplyLink(services.serverUrl, linkToken),
-      reply,
-      replyContext,
-    );
+    await submitReplyForm(services.fetch, replyLink, reply, replyContext);
   }
-  await engine.requestSync();
+
+  await sendInBatches(context.households, submitReply, engine.requestSync);
+}
+
+async function backdateHouseholds({ database, services, households }: LoadContext): Promise<void> {
+  const now = services.clock.getTime();
+  await updateLocalData(database, () => ({
+    households: {
+      saved: households.map((sample, index) =>
+        backdateHousehold(requireHousehold(database, sample.id), sample, index, now),
+      ),
+    },
+  }));
 }
 
 /** Builds `wedding` in an empty database, through the repositories, sync and the reply page. */
@@ -120,11 +117,12 @@ export async function loadWedding(
     // A couple who has bought the unlock is past the one-time warning.
     await updateEventPreferences(database, { hasSeenDeviceLossWarning: wedding.isUnlocked });
     await addHouseholds(context);
-    await shareLinks(context);
+    await publishLinks(context);
     await enterReplies(context);
     await receiveReplies(context, 'reply');
     await markRepliesSeen(database, await getHouseholds(database));
     await receiveReplies(context, 'unseenReply');
+    await backdateHouseholds(context);
   } finally {
     engine.stop();
   }
