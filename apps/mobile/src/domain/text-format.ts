@@ -22,3 +22,11 @@ export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('');
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** Shortens `text` to at most `maxLength` code points, including the ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  const prefix = codePoints.slice(0, maxLength - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}

@@ -15,9 +15,11 @@ export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-r
 export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleMinusIcon } from 'lucide-react-native/icons/circle-minus';
+export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
 export { default as ClockIcon } from 'lucide-react-native/icons/clock';
 export { default as CloudOffIcon } from 'lucide-react-native/icons/cloud-off';
 export { default as CloudUploadIcon } from 'lucide-react-native/icons/cloud-upload';
+export { default as ColumnsIcon } from 'lucide-react-native/icons/columns-3';
 export { default as CompassIcon } from 'lucide-react-native/icons/compass';
 export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';

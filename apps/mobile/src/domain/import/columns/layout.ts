@@ -47,3 +47,23 @@ export function getHeaderRow(sheet: Sheet, headerIndex: number | null): SheetRow
 export function getDataRows(sheet: Sheet, headerIndex: number | null): SheetRow[] {
   return headerIndex === null ? sheet.rows : sheet.rows.slice(headerIndex + 1);
 }
+
+/** The roles that no other column keeps once a column is given the key's role. */
+const CONFLICTING_ROLES: Partial<Record<ColumnRole, ColumnRole[]>> = {
+  name: ['name', 'firstName', 'surnamePrefix', 'lastName'],
+  firstName: ['name', 'firstName'],
+  household: ['household'],
+  householdId: ['householdId'],
+  plusOneCount: ['plusOneCount'],
+  partySize: ['partySize'],
+  adultCount: ['adultCount'],
+};
+
+export function setColumnRole(layout: Layout, columnIndex: number, role: ColumnRole): Layout {
+  const roles = layout.roles.map((currentRole, index) => {
+    if (index === columnIndex) return role;
+    if (role === 'lastName' && currentRole === 'name') return 'firstName';
+    return CONFLICTING_ROLES[role]?.includes(currentRole) ? 'ignored' : currentRole;
+  });
+  return { ...layout, roles };
+}

@@ -1,5 +1,5 @@
 import { countCodePoints, LIMITS } from '@rsvp/contract';
-import { formatCount, formatList } from '../../text-format';
+import { formatCount, formatList, truncateText } from '../../text-format';
 import { joinNameParts, parsePersonName } from '../names/person-name';
 
 export function fitsLabel(text: string): boolean {
@@ -24,8 +24,7 @@ function listLabels(names: readonly string[]): string[] {
 
 /** Returns a label such as "Luca & Marta Conti" or "The Dubois family", within the length limit. */
 export function createLabel(names: readonly string[]): string {
-  const label = listLabels(names).find(fitsLabel);
-  if (label !== undefined) return label;
-  const codePoints = Array.from(names[0] ?? '').slice(0, LIMITS.householdLabelLength - 1);
-  return `${codePoints.join('').trimEnd()}…`;
+  return (
+    listLabels(names).find(fitsLabel) ?? truncateText(names[0] ?? '', LIMITS.householdLabelLength)
+  );
 }

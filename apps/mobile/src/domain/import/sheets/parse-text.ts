@@ -1,7 +1,7 @@
 import { detectDelimiter, parseCsv } from 'hucre/csv';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from '../columns/find-header';
 import { IMPORT_LIMITS } from '../import-error';
-import { removeListMarkers } from '../names/list-markers';
+import { markListHeadings, removeListMarkers } from '../names/list-markers';
 import { getRatio } from '../collections';
 import { createRows, getFilledCells, type SheetsResult } from './sheet';
 
@@ -36,7 +36,7 @@ function findContentDelimiter(sample: string): string {
 /** Parses a CSV file, a table copied from a spreadsheet, or a list with a household on each line. */
 export function parseText(text: string): SheetsResult {
   const headerDelimiter = findHeaderDelimiter(text.slice(0, SAMPLE_LENGTH));
-  const content = headerDelimiter === undefined ? removeListMarkers(text) : text;
+  const content = headerDelimiter === undefined ? removeListMarkers(markListHeadings(text)) : text;
   const delimiter = headerDelimiter ?? findContentDelimiter(content.slice(0, SAMPLE_LENGTH));
 
   // The appended empty row is missing only if an unclosed quote has consumed the rest of the text.
