@@ -5,14 +5,15 @@ import type { Household } from '../domain/household';
 
 /** A version is the time of the last edit, or slightly above it. */
 function getLastChangeTime(household: Household): number {
-  const { version, linkSharedAt, lastReminderAt, enteredReply } = household;
-  return Math.max(version, linkSharedAt ?? 0, lastReminderAt ?? 0, enteredReply?.updatedAt ?? 0);
+  const { version, linkSharedAt, lastReminderAt, guestReply, enteredReply } = household;
+  const times = [linkSharedAt, lastReminderAt, guestReply?.updatedAt, enteredReply?.updatedAt];
+  return Math.max(version, ...times.map((time) => time ?? 0));
 }
 
 /**
  * Returns the changes that restore `backup` over a database of the same event, such as one that a
- * device backup brought without its secret. That database dates from its last sync. A later
- * `backup` replaces the records that have not changed on this phone since, and deletes nothing.
+ * device backup brought without its secret. That database dates from its last sync. `backup`
+ * supplies only what changed after that and after the local record, and deletes nothing.
  */
 export function mergeBackup(localData: LocalData, backup: Backup): LocalChanges {
   const { event, households, progress, pendingRevocations } = localData;
@@ -22,7 +23,10 @@ export function mergeBackup(localData: LocalData, backup: Backup): LocalChanges 
 
   const saved = backup.households.filter((backupHousehold) => {
     const household = households.get(backupHousehold.id);
-    if (household) return getLastChangeTime(household) <= getLastChangeTime(backupHousehold);
+    if (household !== undefined) {
+      const localTime = Math.max(getLastChangeTime(household), databaseTime);
+      return getLastChangeTime(backupHousehold) > localTime;
+    }
     const wasDeleted = pendingRevocations.some(
       ({ householdId }) => householdId === backupHousehold.id,
     );
@@ -39,5 +43,7 @@ export function mergeBackup(localData: LocalData, backup: Backup): LocalChanges 
       reminderTemplate: event.reminderTemplate ?? backup.event.reminderTemplate,
     },
     households: { saved },
+    // The cursor does not describe the replies of the households that `backup` supplied.
+    progress: { cursor: 0 },
   };
 }

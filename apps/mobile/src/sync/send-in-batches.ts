@@ -1,4 +1,4 @@
-export const MAX_CONCURRENT_REQUESTS = 5;
+const MAX_CONCURRENT_REQUESTS = 5;
 const RESULTS_PER_COMMIT = 100;
 
 /**
