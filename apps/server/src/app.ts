@@ -1,3 +1,4 @@
+import { maxHeaderSize, type IncomingMessage } from 'node:http';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@rsvp/contract';
 import { fastify, type FastifyInstance } from 'fastify';
@@ -10,6 +11,16 @@ import { registerReplyPageRoutes } from './reply-page/routes';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
+/** Treats every `%` as text if `url` is not valid percent-encoding. */
+function escapeMalformedUrl({ url = '/' }: IncomingMessage): string {
+  try {
+    decodeURI(url);
+    return url;
+  } catch {
+    return url.replaceAll('%', '%25');
+  }
+}
+
 export function createApp(dependencies: AppDependencies, logger: Logger = pino()): FastifyInstance {
   const app = fastify({
     // Fastify's own log lines contain URLs, IP addresses and error messages.
@@ -19,7 +30,9 @@ export function createApp(dependencies: AppDependencies, logger: Logger = pino()
     trustProxy: dependencies.config.trustProxy,
     // During shutdown, a reply that arrives on an open connection is saved instead of refused.
     return503OnClosing: false,
-    frameworkErrors: handleApiError,
+    // With these two, a damaged link reaches its route, which answers in the route's own format.
+    rewriteUrl: escapeMalformedUrl,
+    routerOptions: { maxParamLength: maxHeaderSize },
   });
 
   // By default, a DELETE with a JSON content type and no body is refused.

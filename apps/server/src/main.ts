@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 import { createApp } from './app';
 import { systemClock } from './clock';
@@ -10,6 +11,15 @@ import { migrateDatabase } from './migrate';
 import { startRetentionSchedule } from './retention-schedule';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** The database timeouts end every request sooner. */
+const DRAIN_TIMEOUT_MS = 5000;
+
+/** `app.close` alone waits for each connection that is not idle at that moment. */
+async function closeApp(app: FastifyInstance): Promise<void> {
+  app.server.keepAliveTimeout = 1;
+  setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+  await app.close();
+}
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
@@ -27,7 +37,7 @@ async function startServer(): Promise<void> {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ signal, err: error }) => {
     if (error === undefined) logger.info({ signal }, 'server stopping');
     else logger.fatal({ errorCode: getErrorCode(error) }, 'server stopping');
-    await Promise.all([app.close(), retentionSchedule.stop()]);
+    await Promise.all([closeApp(app), retentionSchedule.stop()]);
     await database.end();
   });
   logger.info({ port: new URL(url).port }, 'server listening');

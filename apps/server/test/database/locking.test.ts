@@ -1,24 +1,12 @@
-import { Client } from 'pg';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { seedReply } from '../support/app-client';
+import { lockEventRow } from '../support/event-lock';
 import { submitGuestReply } from '../support/guest-client';
 import { ATTENDING_REPLY, createInvite, generateToken, RISOTTO } from '../support/records';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
 afterAll(server.close);
-
-async function waitUntilBlocking(connection: Client) {
-  await vi.waitUntil(
-    async () => {
-      const { rowCount } = await connection.query(
-        'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
-      );
-      return rowCount !== 0;
-    },
-    { interval: 5, timeout: 10_000 },
-  );
-}
 
 /**
  * Starts `sendRequest` while another transaction holds the event's row lock. That transaction has
@@ -29,19 +17,12 @@ async function sendDuringWrite<Response>(
   sql: string,
   sendRequest: () => Promise<Response>,
 ) {
-  const connection = new Client(server.databaseUrl);
-  await connection.connect();
-  try {
-    await connection.query('BEGIN');
-    await connection.query('SELECT 1 FROM events WHERE id = $1 FOR NO KEY UPDATE', [eventId]);
-    await connection.query(sql, [eventId]);
-    const pendingResponse = sendRequest();
-    await waitUntilBlocking(connection);
-    await connection.query('COMMIT');
-    return await pendingResponse;
-  } finally {
-    await connection.end();
-  }
+  const lock = await lockEventRow(server.databaseUrl, eventId);
+  await lock.connection.query(sql, [eventId]);
+  const pendingResponse = sendRequest();
+  await lock.waitUntilContended();
+  await lock.connection.query('COMMIT');
+  return pendingResponse;
 }
 
 const REVOKE_INVITES = `

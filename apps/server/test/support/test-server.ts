@@ -6,13 +6,8 @@ import { systemClock, type Clock } from '../../src/clock';
 import { parseConfig, type Config } from '../../src/config';
 import { createPool } from '../../src/database/pool';
 import { migrateDatabase } from '../../src/migrate';
+import { RAISED_RATE_LIMITS } from './rate-limits';
 import { createTemporaryDatabase } from './temporary-database';
-
-export const RAISED_RATE_LIMITS = {
-  MAX_REGISTRATIONS_PER_HOUR: '100000000',
-  MAX_REPLIES_PER_MINUTE: '100000000',
-  MAX_REQUESTS_PER_MINUTE: '100000000',
-};
 
 export interface TestServer {
   /** The origin, without a trailing slash. */
