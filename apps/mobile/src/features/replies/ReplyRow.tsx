@@ -12,7 +12,8 @@ export function ReplyRow({ entry, now }: { entry: ReplyEntry; now: number }): Re
   return (
     <HouseholdRow
       household={household}
-      subtitle={`${describeReplyChange(reply)} · ${formatTimeOrDay(reply.updatedAt, now)}`}
+      subtitle={describeReplyChange(reply)}
+      caption={formatTimeOrDay(reply.updatedAt, now)}
       chip={isUnseen ? UNSEEN_CHIP : undefined}
     />
   );

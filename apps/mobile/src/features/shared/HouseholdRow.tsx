@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import type { Household } from '../../domain/household';
 import { Chip, type ChipProps } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { openHousehold } from '../navigation/navigation';
 import { HouseholdAvatar } from './HouseholdAvatar';
@@ -11,6 +12,8 @@ interface HouseholdRowProps {
   subtitle: string;
   /** Must keep its identity between renders. */
   chip?: ChipProps;
+  /** Stands in place of a missing chip. */
+  caption?: string;
 }
 
 /** Opens the household. It is memoized, so a change to another household does not render it. */
@@ -18,17 +21,26 @@ export const HouseholdRow = memo(function HouseholdRow({
   household,
   subtitle,
   chip,
+  caption,
 }: HouseholdRowProps): ReactElement {
   return (
     <Touchable
-      aria-label={[household.label, subtitle, chip?.label].filter(Boolean).join(', ')}
+      aria-label={[household.label, subtitle, chip?.label ?? caption].filter(Boolean).join(', ')}
       onPress={() => openHousehold(household.id)}
     >
       <Row
         title={household.label}
         subtitle={subtitle}
         leading={<HouseholdAvatar household={household} />}
-        trailing={chip && <Chip {...chip} />}
+        trailing={
+          chip ? (
+            <Chip {...chip} />
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              {caption}
+            </Text>
+          )
+        }
       />
     </Touchable>
   );

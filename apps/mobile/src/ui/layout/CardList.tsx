@@ -78,9 +78,10 @@ function getItemId(item: { id: string }): string {
 
 const useStyles = createStylesHook((colors) => ({
   list: { flex: 1 },
-  content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
-  header: { gap: SPACING.md, paddingVertical: SPACING.md },
+  content: { paddingBottom: SPACING.screen },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.md },
   row: {
+    marginHorizontal: SPACING.screen,
     paddingHorizontal: SPACING.lg,
     borderLeftWidth: 1,
     borderRightWidth: 1,
