@@ -18,7 +18,11 @@ interface Target {
 }
 
 async function requireFreePort(variableName: string, defaultPort: number): Promise<number> {
-  const port = Number(process.env[variableName] ?? defaultPort);
+  const value = process.env[variableName];
+  const port = Number(value || defaultPort);
+  if (!Number.isInteger(port) || port < 1 || port > 65_535) {
+    throw new Error(`${variableName} must be an integer between 1 and 65535, received "${value}".`);
+  }
   if ((await getPort({ port })) !== port) {
     throw new Error(
       `Port ${port} is in use. Stop the program that uses it, or set ${variableName} to a free port.`,
@@ -53,7 +57,7 @@ function getLanAddress(): string {
 }
 
 function prepareDeviceTarget(serverPort: number, appPort: number): Target {
-  const address = process.env.LAN_ADDRESS ?? getLanAddress();
+  const address = process.env.LAN_ADDRESS || getLanAddress();
   return {
     listenHost: '0.0.0.0',
     serverUrl: `http://${address}:${serverPort}`,

@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { MOBILE_DIRECTORY, runExpo } from './expo-cli';
+import { runCheck } from './run-check';
+
+const MAX_BUNDLE_BYTES = 6_000_000;
+const ENTRY_POINT = '/apps/mobile/index.ts';
+const DEVELOPMENT_FILE = /\/(dev|test)\//;
+
+function checkBundle(platform: string, bundlePath: string): void {
+  const byteCount = statSync(bundlePath).size;
+  const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+  const projectSources = sources.filter((source) => !source.includes('/node_modules/'));
+  const developmentSources = projectSources.filter((source) => DEVELOPMENT_FILE.test(source));
+  console.log(
+    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode from ${sources.length} files`,
+  );
+
+  assert(
+    projectSources.includes(ENTRY_POINT),
+    `The ${platform} source map must list ${ENTRY_POINT}`,
+  );
+  assert(
+    developmentSources.length === 0,
+    `The ${platform} bundle contains files of dev/ or test/: ${developmentSources.join(', ')}`,
+  );
+  assert(
+    byteCount <= MAX_BUNDLE_BYTES,
+    `The ${platform} bundle must be at most ${MAX_BUNDLE_BYTES} bytes, received ${byteCount}`,
+  );
+}
+
+runCheck((outputDirectory) => {
+  console.log('Exporting the iOS and Android bundles…');
+  runExpo(MOBILE_DIRECTORY, ['export', '--source-maps', '--output-dir', outputDirectory]);
+  const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
+  for (const platform of ['ios', 'android']) {
+    checkBundle(platform, path.join(outputDirectory, metadata.fileMetadata[platform].bundle));
+  }
+});
