@@ -6,7 +6,7 @@ import { getNextVersion } from '../domain/synced-record';
 import type { AppDatabase } from './open-database';
 import type { WriteResult } from './write-result';
 
-function findEvent(database: AppDatabase): WeddingEvent | null {
+export function findEvent(database: AppDatabase): WeddingEvent | null {
   const [event = null] = database.events.getRows().values();
   return event;
 }

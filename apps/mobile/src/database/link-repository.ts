@@ -1,4 +1,5 @@
 import { getRemainingLinkCount } from '../domain/free-limit';
+import { countLinks } from '../domain/household-link';
 import { generateLinkToken } from '../domain/identifiers';
 import type { GetRandomBytes } from '../services/random';
 import { isUnlocked } from './entitlement-repository';
@@ -16,10 +17,9 @@ export function queueInvites(
   getRandomBytes: GetRandomBytes,
 ): Promise<{ kind: 'queued' } | { kind: 'limitReached' }> {
   return database.writeBatch((batch) => {
-    const allHouseholds = [...database.households.getRows().values()];
     const households = findHouseholds(database, householdIds);
-    const linkCount = allHouseholds.filter(({ linkToken }) => linkToken !== null).length;
-    const newLinkCount = households.filter(({ linkToken }) => linkToken === null).length;
+    const linkCount = countLinks([...database.households.getRows().values()]);
+    const newLinkCount = households.length - countLinks(households);
     if (newLinkCount > getRemainingLinkCount(linkCount, isUnlocked(database))) {
       return { kind: 'limitReached' };
     }

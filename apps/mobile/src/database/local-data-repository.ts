@@ -2,6 +2,7 @@ import { map, type Observable } from 'rxjs';
 import type { WeddingEvent } from '../domain/event';
 import type { Household } from '../domain/household';
 import type { Batch } from './batch';
+import { findEvent } from './event-repository';
 import type { AppDatabase } from './open-database';
 import type { PendingLinkChange, SyncProgress } from './sync-records';
 import type { Table } from './table';
@@ -32,9 +33,9 @@ export interface LocalChanges {
 
 /** Returns null if no event exists. */
 export function findLocalData(database: AppDatabase): LocalData | null {
-  const [event] = database.events.getRows().values();
+  const event = findEvent(database);
   const [progress] = database.syncProgress.getRows().values();
-  if (event === undefined || progress === undefined) return null;
+  if (event === null || progress === undefined) return null;
   return {
     event,
     progress,

@@ -57,14 +57,14 @@ export async function editEvent({ phone, model, createText }: Simulation, index:
 }
 
 export async function submitReply(simulation: Simulation, index: number) {
-  const { server, sharedLinks, acceptedNotes, createText } = simulation;
+  const { server, model, sharedLinks, createText } = simulation;
   const link = selectItem(sharedLinks, index);
   if (link === undefined) return;
   const attendees = [{ key: link.guestId, mealId: BEEF.id }];
   const form = { attending: index % 3 !== 0, attendees, note: createText('Note') };
   const { status } = await submitGuestReply(server, link.token, form);
   expect([303, 404, 409]).toContain(status);
-  if (status === 303) acceptedNotes.set(link.householdId, form.note);
+  if (status === 303) model.acceptedNotes.set(link.householdId, form.note);
 }
 
 /** The request stays in the list, so that it can arrive more than once. */
@@ -109,8 +109,10 @@ async function createModelFromServer(simulation: Simulation) {
   const { event, invites } = await readServerState(simulation);
   const model = createModel();
   if (event !== undefined) model.eventEditNumber = getEditNumber(event.name);
-  for (const invite of invites) {
-    model.householdEditNumbers.set(invite.household_id, getEditNumber(invite.guests[0].name));
+  for (const { household_id: householdId, guests } of invites) {
+    model.householdEditNumbers.set(householdId, getEditNumber(guests[0].name));
+    const note = simulation.model.acceptedNotes.get(householdId);
+    if (note !== undefined) model.acceptedNotes.set(householdId, note);
   }
   for (const { token } of simulation.sharedLinks) {
     if (!invites.some((invite) => invite.token === token)) model.revokedTokens.add(token);

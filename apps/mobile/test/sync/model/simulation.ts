@@ -16,6 +16,8 @@ export function createModel() {
     /** The phone has each of these households, and its guest's name is at least this recent. */
     householdEditNumbers: new Map<string, number>(),
     deletedHouseholdIds: new Set<string>(),
+    /** The note of the latest reply that the server accepted, for each household with a link. */
+    acceptedNotes: new Map<string, string>(),
     /** The shared links that must be invalid. Every other shared link must work. */
     revokedTokens: new Set<string>(),
   };
@@ -37,8 +39,6 @@ export async function createSimulation(server: TestServer, clock: ManualClock) {
     phone: await createOfflinePhone(),
     model: createModel(),
     sharedLinks: [] as { householdId: string; guestId: string; token: string }[],
-    /** The note of the latest reply that the server accepted, by household id. */
-    acceptedNotes: new Map<string, string>(),
     backups: [],
     createOfflinePhone,
     createText: (prefix: string) => `${prefix} #${(editNumber += 1)}#`,

@@ -29,9 +29,10 @@ async function assertNoEditIsLost({ phone, model }: Simulation) {
   }
 }
 
-async function assertNoReplyIsLost({ phone, acceptedNotes }: Simulation) {
-  for (const { id, linkToken, guestReply } of await phone.getHouseholds()) {
-    if (linkToken !== null) expect(guestReply?.note, 'latest reply').toBe(acceptedNotes.get(id));
+async function assertNoReplyIsLost({ phone, model }: Simulation) {
+  for (const [householdId, note] of model.acceptedNotes) {
+    if (model.deletedHouseholdIds.has(householdId)) continue;
+    expect((await phone.getHousehold(householdId)).guestReply?.note, 'latest reply').toBe(note);
   }
 }
 
