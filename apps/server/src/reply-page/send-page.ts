@@ -24,13 +24,13 @@ export const PRIVATE_RESPONSE_HEADERS = {
 };
 
 /** A shorter page fits TCP's initial congestion window, so compressing it saves no round trip. */
-const COMPRESSION_THRESHOLD_BYTES = 9000;
+const MAX_UNCOMPRESSED_LENGTH = 8000;
 
 export function sendPage(reply: FastifyReply, statusCode: number, page: VNode): FastifyReply {
   const html = `<!doctype html>${renderToString(page)}`;
   reply.code(statusCode).headers(PRIVATE_RESPONSE_HEADERS).type('text/html; charset=utf-8');
 
-  const isLarge = Buffer.byteLength(html) > COMPRESSION_THRESHOLD_BYTES;
+  const isLarge = html.length > MAX_UNCOMPRESSED_LENGTH;
   if (isLarge && new Negotiator(reply.request).encoding(['gzip']) !== undefined) {
     return reply.header('content-encoding', 'gzip').send(gzipSync(html));
   }

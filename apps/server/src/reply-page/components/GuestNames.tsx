@@ -8,15 +8,16 @@ const SHORT_LIST_LENGTH = 70;
 
 /** Each name shares a `span` with its comma or conjunction, so that lines break between names. */
 export function GuestNames({ language, guests }: { language: Language; guests: Guest[] }): VNode {
-  const names = guests.map((guest) => guest.name);
+  const totalLength = guests.reduce((length, guest) => length + guest.name.length, 0);
+  const { getConjunction } = language.texts.invitation;
   const lastIndex = guests.length - 1;
   return (
-    <p class={names.join('').length > SHORT_LIST_LENGTH ? 'guest-names long' : 'guest-names'}>
+    <p class={totalLength > SHORT_LIST_LENGTH ? 'guest-names long' : 'guest-names'}>
       {guests.map(({ id, name }, index) => (
         <Fragment key={id}>
           {index > 0 && ' '}
           <span>
-            {index > 0 && index === lastIndex && `${language.getConjunction(names)} `}
+            {index > 0 && index === lastIndex && `${getConjunction(name)} `}
             <bdi>{name}</bdi>
             {index < lastIndex - 1 && ','}
           </span>

@@ -8,6 +8,7 @@ export const GERMAN_TEXTS: Texts = {
     heading: { singular: 'Du bist eingeladen', plural: 'Ihr seid eingeladen' },
     linkPreview: 'Öffne deine Einladung und sag uns, ob du dabei bist.',
     formatDate: (date) => date,
+    getConjunction: () => 'und',
     weekdaySeparator: ', ',
   },
   form: {

@@ -1,5 +1,8 @@
 import { LIMITS, REPLY_RETENTION_DAYS } from '@rsvp/contract';
 
+/** Returns the word that precedes the last name of a list. */
+const getConjunction: (nextName: string) => string = () => 'and';
+
 /** The source catalogue. `singular` and `plural` follow the number of invited guests. */
 export const ENGLISH_TEXTS = {
   locale: 'en-GB',
@@ -8,6 +11,7 @@ export const ENGLISH_TEXTS = {
     heading: { singular: 'You’re invited', plural: 'You’re invited' },
     linkPreview: 'Open your invitation and let us know if you can come.',
     formatDate: (date: string) => date,
+    getConjunction,
     weekdaySeparator: ' ',
   },
   form: {

@@ -8,6 +8,8 @@ export const SPANISH_TEXTS: Texts = {
     heading: { singular: 'Te invitamos', plural: 'Os invitamos' },
     linkPreview: 'Abre tu invitación y dinos si puedes venir.',
     formatDate: (date) => date,
+    // "y" becomes "e" before the sound /i/, as in "Ana e Inés".
+    getConjunction: (nextName) => (/^h?[ií](?![aeou])/i.test(nextName) ? 'e' : 'y'),
     weekdaySeparator: ', ',
   },
   form: {

@@ -10,6 +10,7 @@ export const FRENCH_TEXTS: Texts = {
     linkPreview: 'Ouvrez votre invitation et dites-nous si vous serez des nôtres.',
     // Intl omits the ordinal suffix of the first day of a month.
     formatDate: (date) => date.replace(/^1 /, '1er '),
+    getConjunction: () => 'et',
     weekdaySeparator: ' ',
   },
   form: {

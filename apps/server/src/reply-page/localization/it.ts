@@ -14,6 +14,7 @@ export const ITALIAN_TEXTS: Texts = {
     linkPreview: 'Apri il tuo invito e facci sapere se ci sarai.',
     // Intl omits the ordinal indicator of the first day of a month.
     formatDate: (date) => date.replace(/^1 /, '1º '),
+    getConjunction: () => 'e',
     weekdaySeparator: ' ',
   },
   form: {

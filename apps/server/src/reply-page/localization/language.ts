@@ -2,21 +2,18 @@ import { formatCalendarDate, type CalendarDate, type DateFormat, type Guest } fr
 import { LRUCache } from 'lru-cache';
 import type { Texts } from './en';
 
-/** A catalogue with its formatters, which are too slow to construct for each request. */
+/** A catalogue with its date formatters, which cache their results because luxon is slow. */
 export interface Language {
   /** The ISO 639-1 code. */
   code: string;
   texts: Texts;
   formatDate(date: CalendarDate): string;
   formatWeekday(date: CalendarDate): string;
-  /** Returns the word before the last of `names`. In Spanish it depends on that name. */
-  getConjunction(names: string[]): string;
 }
 
 const DATE_CACHE_SIZE = 4000;
 
 export function createLanguage(code: string, texts: Texts): Language {
-  const listFormat = new Intl.ListFormat(texts.locale);
   const dateCache = new LRUCache<string, string>({ max: DATE_CACHE_SIZE });
 
   function getCachedDateText(date: CalendarDate, format: DateFormat): string {
@@ -34,7 +31,6 @@ export function createLanguage(code: string, texts: Texts): Language {
     texts,
     formatDate: (date) => texts.invitation.formatDate(getCachedDateText(date, 'long')),
     formatWeekday: (date) => getCachedDateText(date, 'weekday'),
-    getConjunction: (names) => listFormat.formatToParts(names).at(-2)?.value.trim() ?? '',
   };
 }
 

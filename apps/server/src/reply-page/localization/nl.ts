@@ -8,6 +8,7 @@ export const DUTCH_TEXTS: Texts = {
     heading: { singular: 'Je bent uitgenodigd', plural: 'Jullie zijn uitgenodigd' },
     linkPreview: 'Open je uitnodiging en laat ons weten of je erbij bent.',
     formatDate: (date) => date,
+    getConjunction: () => 'en',
     weekdaySeparator: ' ',
   },
   form: {
