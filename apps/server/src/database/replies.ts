@@ -20,7 +20,7 @@ interface ReplyKey {
  * Takes the next sequence number of event $1 at epoch millisecond $2. The event's row lock makes
  * numbers commit in order. The time keeps them above the app's cursor after a database restore.
  */
-const NEXT_SEQUENCE_NUMBER = `
+const NEXT_SEQUENCE_NUMBER_SQL = `
   UPDATE events SET last_sequence_number = greatest(last_sequence_number + 1, $2)
   WHERE id = $1 RETURNING last_sequence_number AS sequence_number`;
 
@@ -28,35 +28,34 @@ const NEXT_SEQUENCE_NUMBER = `
  * `updated_at` is the sequence number read as a time. It therefore increases with every write,
  * even if the clock of this server instance is behind the clock of another.
  */
+export const SAVE_REPLY_SQL = `
+  WITH next AS (${NEXT_SEQUENCE_NUMBER_SQL}),
+       revision AS (UPDATE invites SET server_revision = server_revision + 1 WHERE token = $3)
+  INSERT INTO replies
+    (event_id, token, attending, attendees, dietary, note, sequence_number, updated_at)
+  SELECT $1, $3, $4, $5, $6, $7, sequence_number, to_timestamp(sequence_number / 1000.0)
+  FROM next
+  ON CONFLICT (token) DO UPDATE
+  SET attending = excluded.attending, attendees = excluded.attendees,
+      dietary = excluded.dietary, note = excluded.note,
+      sequence_number = excluded.sequence_number, updated_at = excluded.updated_at,
+      acknowledged_at = NULL`;
+
 export async function saveReply(
   client: PoolClient,
   { eventId, token }: ReplyKey,
   reply: ReplyContent,
   now: number,
 ): Promise<void> {
-  await runQuery(
-    client,
-    `WITH next AS (${NEXT_SEQUENCE_NUMBER}),
-          revision AS (UPDATE invites SET server_revision = server_revision + 1 WHERE token = $3)
-     INSERT INTO replies
-       (event_id, token, attending, attendees, dietary, note, sequence_number, updated_at)
-     SELECT $1, $3, $4, $5, $6, $7, sequence_number, to_timestamp(sequence_number / 1000.0)
-     FROM next
-     ON CONFLICT (token) DO UPDATE
-     SET attending = excluded.attending, attendees = excluded.attendees,
-         dietary = excluded.dietary, note = excluded.note,
-         sequence_number = excluded.sequence_number, updated_at = excluded.updated_at,
-         acknowledged_at = NULL`,
-    [
-      eventId,
-      now,
-      token,
-      reply.attending,
-      JSON.stringify(reply.attendees),
-      reply.dietary,
-      reply.note,
-    ],
-  );
+  await runQuery(client, SAVE_REPLY_SQL, [
+    eventId,
+    now,
+    token,
+    reply.attending,
+    JSON.stringify(reply.attendees),
+    reply.dietary,
+    reply.note,
+  ]);
 }
 
 /** Gives the reply, if there is one, a new sequence number, so that the app fetches it again. */
@@ -67,7 +66,7 @@ export async function resequenceReply(
 ): Promise<void> {
   await runQuery(
     client,
-    `WITH next AS (${NEXT_SEQUENCE_NUMBER})
+    `WITH next AS (${NEXT_SEQUENCE_NUMBER_SQL})
      UPDATE replies SET sequence_number = next.sequence_number, acknowledged_at = NULL
      FROM next WHERE token = $3`,
     [eventId, now, token],
