@@ -1,0 +1,33 @@
+/** Packages that ship ES modules only, in addition to those that jest-expo already transforms. */
+const ES_MODULE_PACKAGES = [
+  'lucide-react-native',
+  'uuid',
+  'preact',
+  '@noble',
+  '@scure',
+  'hucre',
+  'ensure-string',
+  '@exodus',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/{acceptance,screens,platform}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/support/jest/start-server.mjs',
+  globalTeardown: '<rootDir>/test/support/jest/stop-server.mjs',
+  // The first test of a run compiles every route.
+  testTimeout: 180_000,
+};

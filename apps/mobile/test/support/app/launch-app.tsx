@@ -1,0 +1,44 @@
+import { join } from 'node:path';
+import { configure, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { loadWedding } from '../../../dev/samples/load-wedding';
+import type { SampleWedding } from '../../../dev/samples/sample-wedding';
+import { ServicesContext } from '../../../src/services/services-context';
+import { openPhoneDatabase } from './stored-data';
+import { createTestPhone, type TestPhone } from './test-phone';
+import { SUMMER_WEDDING } from './weddings';
+
+const ROUTES_DIRECTORY = join(__dirname, '../../../src/app');
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Starts the real routes on `phone`, and resolves when the first screen is visible. */
+export async function launchApp(phone: TestPhone = createTestPhone(), initialUrl = '/') {
+  // SQLite and the server answer at any time, so renders cannot be confined to act() scopes.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  renderRouter(ROUTES_DIRECTORY, {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={phone.services}>{children}</ServicesContext>,
+  });
+  jest.useRealTimers();
+  await waitFor(() => screen.getAllByRole('button'));
+  return phone;
+}
+
+export async function restartApp(phone: TestPhone) {
+  screen.unmount();
+  await launchApp(phone);
+}
+
+/** Returns a phone that holds `SUMMER_WEDDING` with `overrides`, synced with the server. */
+export async function createPhoneWithWedding(overrides: Partial<SampleWedding> = {}) {
+  const phone = createTestPhone();
+  await loadWedding(await openPhoneDatabase(phone), phone.services, {
+    ...SUMMER_WEDDING,
+    ...overrides,
+  });
+  return phone;
+}
+
+export async function launchWedding(overrides: Partial<SampleWedding> = {}) {
+  return launchApp(await createPhoneWithWedding(overrides));
+}
