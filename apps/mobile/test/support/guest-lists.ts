@@ -2,16 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createPreview } from '../../src/domain/import/create-preview';
 import { readGuestListFile, readPastedList } from '../../src/domain/import/read-guest-list';
+import { buildPickedFile } from './picked-file';
 
 export const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/guest-lists');
 
-export function createPickedFile(fileName: string, content: string | Uint8Array) {
-  const bytes = Uint8Array.from(Buffer.from(content));
-  return { fileName, byteCount: bytes.length, readBytes: async () => bytes };
-}
-
 export function readFixture(fileName: string) {
-  return createPickedFile(fileName, readFileSync(path.join(FIXTURE_DIRECTORY, fileName)));
+  return buildPickedFile(fileName, readFileSync(path.join(FIXTURE_DIRECTORY, fileName)));
 }
 
 function previewGuestList(guestList, layoutOverrides = {}) {

@@ -1,8 +1,8 @@
-import { getDataRows, getHeaderRow, type Layout } from './columns/layout';
+import { getHeaderRow, type Layout } from './columns/layout';
 import { createHousehold } from './households/create-household';
 import { detectEmptyHouseholdRule, groupEntries } from './households/group-entries';
 import type { ImportPreview } from './households/import-preview';
-import { getNonGuestReason } from './households/non-guest-rows';
+import { countTitleRows, getNonGuestReason } from './households/non-guest-rows';
 import { readExportedRows } from './households/own-spreadsheet';
 import { readEntries } from './households/read-entries';
 import { createSkippedRow, type SkippedRow, type SkipReason } from './households/skipped-row';
@@ -15,17 +15,17 @@ function skipRow(row: SheetRow, reason: SkipReason): SkippedRow {
 /** Every non-empty row except the header ends up in a household or in `skippedRows`. */
 export function createPreview(sheet: Sheet, layout: Layout): ImportPreview {
   const headerRow = getHeaderRow(sheet, layout.headerIndex);
-  const rowsAboveHeader = sheet.rows.slice(0, layout.headerIndex ?? 0);
-  const nonGuestRows = rowsAboveHeader.map((row) => skipRow(row, 'aboveHeader'));
+  const titleRows = sheet.rows.slice(0, layout.headerIndex ?? countTitleRows(sheet.rows));
+  const nonGuestRows = titleRows.map((row) => skipRow(row, headerRow ? 'aboveHeader' : 'heading'));
   const guestRows: SheetRow[] = [];
-  for (const row of getDataRows(sheet, layout.headerIndex)) {
+  for (const row of sheet.rows.slice(titleRows.length + (headerRow ? 1 : 0))) {
     const reason = getNonGuestReason(row, headerRow);
     if (reason === null) guestRows.push(row);
     else nonGuestRows.push(skipRow(row, reason));
   }
 
   const exportedRows = readExportedRows(guestRows, headerRow);
-  const entries = readEntries(exportedRows.otherRows, layout.roles);
+  const entries = readEntries(exportedRows.otherRows, layout.roles, headerRow);
   const likelierRule = detectEmptyHouseholdRule(entries);
   const emptyHouseholdRule = likelierRule && (layout.emptyHouseholdRule ?? likelierRule);
   const results = [

@@ -28,10 +28,7 @@ export function PasteStep({
   return (
     <Screen footer={<Button label="Preview" isDisabled={isEmpty} onPress={onSubmit} />}>
       <ScrollBody isForm>
-        <PageHeading
-          title="Paste your list"
-          subtitle="Copy it from your notes, a message or a spreadsheet."
-        />
+        <PageHeading title="Paste your list" subtitle="From notes, a message or a spreadsheet" />
         <TextField
           label="Your list"
           hint="One household on each line. Bullets, numbers and headings are fine."

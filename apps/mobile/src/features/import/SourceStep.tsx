@@ -19,12 +19,12 @@ const FEATURES: Feature[] = [
   {
     icon: EyeIcon,
     title: 'You check it first',
-    text: 'Nothing is added until you’ve seen the households.',
+    text: 'Nothing is added until you say so.',
   },
   {
     icon: ShieldCheckIcon,
     title: 'Names only',
-    text: 'Emails, phone numbers and addresses are left out.',
+    text: 'Contact details are never stored.',
   },
 ];
 
@@ -60,7 +60,7 @@ export function SourceStep({ errorMessage, pickAction, onPaste }: SourceStepProp
           <EmptyState
             icon={FileDownIcon}
             title="Bring your list along"
-            message="Use an Excel or CSV file, or paste names from your notes. There’s no need to tidy it up."
+            message="Use an Excel or CSV file, or paste names from your notes."
           >
             <FeatureList features={FEATURES} />
           </EmptyState>

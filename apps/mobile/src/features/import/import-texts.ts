@@ -2,7 +2,7 @@ import { normalizeLine } from '@rsvp/contract';
 import { getHeaderRow, type ColumnRole, type Layout } from '../../domain/import/columns/layout';
 import { getCell, type Sheet } from '../../domain/import/sheets/sheet';
 import { formatList, formatPersonCount, truncateText } from '../../domain/text-format';
-import { isFamilyName } from '../../domain/import/names/person-name';
+import { isFamilyName, parsePersonName } from '../../domain/import/names/person-name';
 import type { PreviewItem } from './use-import-review';
 
 const EXCERPT_LENGTH = 60;
@@ -40,12 +40,22 @@ export function describeUsedColumns(sheet: Sheet, { headerIndex, roles }: Layout
   return formatList([...listedHeadings, `${headings.length - listedHeadings.length} more`]);
 }
 
+/** Writes a surname that everyone shares once: "Rui, Inês and Tomás Almeida". */
+function formatNames(names: readonly string[]): string {
+  const ending = ` ${parsePersonName(names.at(-1) ?? '').surname}`;
+  if (!names.every((name) => name.endsWith(ending))) return formatList(names);
+  return formatList(names.map((name) => name.slice(0, -ending.length))) + ending;
+}
+
 export function describePreviewItem({ household, isDuplicate }: PreviewItem): string {
   if (isDuplicate) return 'Already on your list';
   const { label, names, maxParty, isMaxPartyUncertain } = household;
-  const nameList = formatList(names);
-  if (isMaxPartyUncertain) return `No number given, so ${formatPersonCount(maxParty)} for now`;
-  if (nameList === label && (maxParty === 1 || isFamilyName(label)))
-    return formatPersonCount(maxParty);
-  return maxParty > names.length ? `${nameList} + ${maxParty - names.length}` : nameList;
+  const personCount = formatPersonCount(maxParty);
+  if (isMaxPartyUncertain) return `No number given, so ${personCount} for now`;
+
+  const nameList = formatNames(names);
+  const plusOneCount = maxParty - names.length;
+  const repeatsLabel = nameList === label.replace(' & ', ' and ');
+  if (repeatsLabel && (plusOneCount === 0 || isFamilyName(label))) return personCount;
+  return plusOneCount > 0 ? `${nameList}\u00A0+\u00A0${plusOneCount}` : nameList;
 }

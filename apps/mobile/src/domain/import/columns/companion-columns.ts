@@ -7,7 +7,15 @@ import {
   type Column,
 } from './column-content';
 
+// "Guest 3" is one more person, whatever its cells hold.
+const NUMBERED_HEADING = /[2-9]/;
 const PARTNER_HEADING = /partner|spouse|conjoint|pareja|c[oó]n[yi]uge/i;
+
+/** "Child: yes" and "Child: under 12" describe the person on the row. Unlike names, they recur. */
+function hasChildMarkers(column: Column): boolean {
+  const isRepetitive = new Set(column.values).size < column.values.length / 2;
+  return hasFlags(column) || (isRepetitive && !hasCounts(column));
+}
 
 export function assignCompanionColumns(columns: readonly Column[]): void {
   for (const column of columns) {
@@ -15,8 +23,7 @@ export function assignCompanionColumns(columns: readonly Column[]): void {
     // A contacts export calls the middle name "Additional Name".
     if (/^additional name$/i.test(column.heading)) continue;
     if (kind === 'companion' || kind === 'companionLastName') column.role = kind;
-    // "Child: yes" describes the person on the row.
-    if (kind === 'children' && !hasFlags(column)) column.role = kind;
+    if (kind === 'children' && !hasChildMarkers(column)) column.role = kind;
   }
 }
 
@@ -35,7 +42,12 @@ export function ignoreChildMarkers(columns: readonly Column[]): void {
 export function assignPlusOneCount(columns: readonly Column[]): void {
   const companions = columns.filter(({ role }) => role === 'companion');
   const allowance = companions.find((column) => hasFlags(column) || hasCounts(column));
-  if (allowance === undefined || allowance.values.some(hasFullName)) return;
+  if (
+    allowance === undefined ||
+    NUMBERED_HEADING.test(allowance.heading) ||
+    allowance.values.some(hasFullName)
+  )
+    return;
   const isPartner = ({ heading }: Column): boolean => PARTNER_HEADING.test(heading);
   const hasNames = companions.some(
     (column) => hasFreeText(column) && isPartner(column) === isPartner(allowance),

@@ -18,7 +18,7 @@ export type ColumnRole =
   | 'plusOneCount'
   /** Names or a count. */
   | 'children'
-  /** Belongs to the nearest `companion` or `children` column. */
+  /** Belongs to a `companion` or `children` column. */
   | 'companionLastName'
   /** Includes plus-ones and children. */
   | 'partySize'

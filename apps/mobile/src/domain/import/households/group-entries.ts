@@ -27,6 +27,10 @@ function describesWholeHousehold(entry: Entry): boolean {
   return entry.names.length > 1 || (entry.partySize ?? entry.adultAndChildCount ?? 0) > 1;
 }
 
+function areRelatives(entry: Entry, other: Entry | undefined): boolean {
+  return haveSameSurname(entry.names[0] ?? '', other?.names[0] ?? '');
+}
+
 function countRepeatedKeys(entries: readonly Entry[]): number {
   const keys = entries.map(getHouseholdKey).filter((key) => key !== '');
   return keys.length - new Set(keys).size;
@@ -39,9 +43,7 @@ export function detectEmptyHouseholdRule(entries: readonly Entry[]): EmptyHouseh
     .filter(({ entry }) => entry.names.length > 0 && hasEmptyHouseholdCell(entry));
   if (pairs.length === 0 || entries.every(hasEmptyHouseholdCell)) return null;
 
-  const relativeRatio = getRatio(pairs, ({ entry, previous }) =>
-    haveSameSurname(entry.names[0] ?? '', previous?.names[0] ?? ''),
-  );
+  const relativeRatio = getRatio(pairs, ({ entry, previous }) => areRelatives(entry, previous));
   const groupedRowCount =
     countRepeatedKeys(entries) + entries.filter(isMarkedAsContinuation).length;
   // A list that groups some rows explicitly leaves the cell empty for people who come alone.
@@ -106,9 +108,9 @@ export function groupEntries(
 
   const findGroup = (entry: Entry): Entry[] | undefined => {
     if (continuesAbove(entry, rule)) {
-      return hasSeparatorRows && followsEmptyRow(entry, previousGroup?.at(-1))
-        ? undefined
-        : previousGroup;
+      const previous = previousGroup?.at(-1);
+      const isSeparated = hasSeparatorRows && followsEmptyRow(entry, previous);
+      return isSeparated && !areRelatives(entry, previous) ? undefined : previousGroup;
     }
     const group = groupsByKey.get(getHouseholdKey(entry));
     if (group === undefined || entry.householdId !== '') return group;

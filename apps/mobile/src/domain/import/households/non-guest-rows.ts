@@ -1,5 +1,6 @@
 import { isCategory, isListTitle } from '../categories';
 import { classifyHeading } from '../columns/classify-heading';
+import { hasFullName } from '../columns/column-content';
 import { getCell, getFilledCells, type SheetRow } from '../sheets/sheet';
 import { createPhraseSet, getWords, hasLetter } from '../vocabulary';
 import type { SkipReason } from './skipped-row';
@@ -14,7 +15,7 @@ const TOTAL_WORDS = createPhraseSet({
 });
 const TOTAL_MODIFIER = /^(\d+|grand|sub|sous|general|generale)$/;
 // "Family:", "# Family", "--- Family ---" and "**Family**"
-const HEADING_MARKUP = /:$|^#+ |^[-=*_~]{2}.*[-=*_~]{2}$/;
+const HEADING_MARKUP = /:$|^#+ |^```|^[-=*_~]{2}.*[-=*_~]{2}$/;
 // "Updated 3 January 2027", "Stand: 03.01.2027" and "Page 1 of 2"
 const FOOTER =
   /^(last updated|updated|exported|generated|printed|created|as of|stand|page|seite)\b.*\d/i;
@@ -52,4 +53,11 @@ export function getNonGuestReason(
   const cells = getFilledCells(row);
   if (isTotalRow(cells)) return 'total';
   return cells.length === 1 && isHeading(cells[0] ?? '') ? 'heading' : null;
+}
+
+/** Counts the lone cells above a table without a header, in which every row has several cells. */
+export function countTitleRows(rows: readonly SheetRow[]): number {
+  const isTableRow = (row: SheetRow): boolean => getFilledCells(row).length > 1;
+  const index = rows.findIndex((row) => isTableRow(row) || getFilledCells(row).some(hasFullName));
+  return index > 0 && index < rows.length / 2 && rows.slice(index).every(isTableRow) ? index : 0;
 }

@@ -1,3 +1,4 @@
+import { findCompanionColumns, findIndexes, splitIntoLists } from '../columns/column-groups';
 import { SAMPLE_ROW_COUNT, type ColumnRole } from '../columns/layout';
 import { detectCommaStyle } from '../names/comma-style';
 import { parseCountCell, type UnnamedGuests } from '../names/counts';
@@ -23,34 +24,6 @@ export interface Entry extends People {
   adultAndChildCount: number | null;
 }
 
-interface CompanionColumn {
-  columnIndex: number;
-  /** -1 if the companion has no last name column. */
-  lastNameIndex: number;
-  isChildren: boolean;
-}
-
-function findIndexes(roles: readonly ColumnRole[], ...matchingRoles: ColumnRole[]): number[] {
-  return roles.flatMap((role, columnIndex) => (matchingRoles.includes(role) ? columnIndex : []));
-}
-
-function findCompanionColumns(roles: readonly ColumnRole[]): CompanionColumn[] {
-  const companions = findIndexes(roles, 'companion', 'children').map((columnIndex) => ({
-    columnIndex,
-    lastNameIndex: -1,
-    isChildren: roles[columnIndex] === 'children',
-  }));
-  for (const lastNameIndex of findIndexes(roles, 'companionLastName')) {
-    const getDistance = ({ columnIndex }: CompanionColumn): number =>
-      Math.abs(columnIndex - lastNameIndex);
-    const [nearest] = companions
-      .filter((companion) => companion.lastNameIndex === -1)
-      .sort((left, right) => getDistance(left) - getDistance(right));
-    if (nearest !== undefined) nearest.lastNameIndex = lastNameIndex;
-  }
-  return companions;
-}
-
 export function countUnnamedGuests(unnamedGuests: readonly UnnamedGuests[]): number {
   return unnamedGuests.reduce((sum, { count }) => sum + count, 0);
 }
@@ -64,9 +37,10 @@ function countPeople(groups: readonly People[]): number {
 
 function createEntryReader(
   roles: readonly ColumnRole[],
+  headerRow: SheetRow | undefined,
   commaStyle: CommaStyle,
 ): (row: SheetRow) => Entry {
-  const companionColumns = findCompanionColumns(roles);
+  const companionColumns = findCompanionColumns(roles, headerRow);
   const surnameIndexes = [
     ...findIndexes(roles, 'surnamePrefix'),
     ...findIndexes(roles, 'lastName'),
@@ -130,20 +104,15 @@ function fillMergedSurnames(rows: readonly SheetRow[], columnIndex: number): She
   });
 }
 
-/** Returns the roles of each side-by-side list, with the other lists' columns ignored. */
-function splitIntoLists(roles: readonly ColumnRole[]): ColumnRole[][] {
-  const startIndexes = [0, ...findIndexes(roles, 'name').slice(1)];
-  return startIndexes.map((startIndex, listIndex) => {
-    const endIndex = startIndexes[listIndex + 1] ?? roles.length;
-    return roles.map((role, index) => (index >= startIndex && index < endIndex ? role : 'ignored'));
-  });
-}
-
 export function mentionsNobody({ names, unnamedGuests }: Entry): boolean {
   return names.length === 0 && unnamedGuests.length === 0;
 }
 
-function readList(rows: readonly SheetRow[], roles: readonly ColumnRole[]): Entry[] {
+function readList(
+  rows: readonly SheetRow[],
+  roles: readonly ColumnRole[],
+  headerRow: SheetRow | undefined,
+): Entry[] {
   const namedRows = rows
     .slice(0, SAMPLE_ROW_COUNT)
     .filter((row) => getCell(row, roles.indexOf('name')) !== '');
@@ -151,15 +120,20 @@ function readList(rows: readonly SheetRow[], roles: readonly ColumnRole[]): Entr
     namedRows.map((row) => getCell(row, roles.indexOf(role)));
   const readEntry = createEntryReader(
     roles,
+    headerRow,
     detectCommaStyle(getCells('name'), getCells('household')),
   );
   return fillMergedSurnames(rows, roles.indexOf('lastName')).map(readEntry);
 }
 
 /** Returns an entry for each row, or for each list that the row has a guest of. */
-export function readEntries(rows: readonly SheetRow[], roles: readonly ColumnRole[]): Entry[] {
+export function readEntries(
+  rows: readonly SheetRow[],
+  roles: readonly ColumnRole[],
+  headerRow: SheetRow | undefined,
+): Entry[] {
   const [firstList = [], ...otherLists] = splitIntoLists(roles).map((listRoles) =>
-    readList(rows, listRoles),
+    readList(rows, listRoles, headerRow),
   );
   const otherEntries = otherLists.flat().filter((entry) => !mentionsNobody(entry));
   const usedRowNumbers = new Set(otherEntries.map(({ rowNumber }) => rowNumber));

@@ -15,7 +15,7 @@ export interface AnnotatedNames {
 const BRACKETS = / ?[([]([^()[\]]*)[)\]]/g;
 // "Robert (Bob) Smith", but not "Tom (uncle) and Ann"
 const NAME_CONTINUATION = /^ (?!AND |And |UND )\p{Lu}/u;
-const TRAILING_COUNT = /(?:[,;=] ?| (?=[x×] ?\d|\d+ ?\p{L}))([x×]? ?\d{1,3}[ \p{L}.]*)$/u;
+const TRAILING_COUNT = /(?:[,;=] ?| (?=[x×] ?\d|\d+ ?\p{L}))([x×]? ?\d[ \p{L}\d.,+&]{0,40})$/u;
 const LEADING_COUNT = /^(\d{1,2}) ?[x×] /;
 const SECTION_SEPARATOR = / [-–—|] |: ?/;
 

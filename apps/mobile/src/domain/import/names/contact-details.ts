@@ -1,3 +1,5 @@
+import { parsePartySize, parseUnnamedGuests } from './counts';
+
 const FIELD_LABEL =
   /\b(?:e-?mail|mailto|t[eé]l[eé]?(?:phone|fono?|foon)?|phone|mobile?|cell|handy|add?ress?e?)(?:\.?:|\.(?= ?[+\d(]))/gi;
 const EMAIL_ADDRESS = /[^\s<>()[\],;:@]{1,64}@[^\s<>()[\],;]+/g;
@@ -33,8 +35,17 @@ function trimSeparators(text: string): string {
   return text.slice(0, endIndex).replace(/^[\s,;:/|–—-]+/, '');
 }
 
-function removePostalAddress(text: string): string {
+function findStreetIndex(text: string): number {
   const streetIndex = text.search(STREET_ADDRESS);
+  if (streetIndex !== -1) return streetIndex;
+  // ", 9 Broadway" is a street, but ", 2 children" is not.
+  const match = /[,\n] ?(\d+[a-z]? [^\s,]+)/.exec(text);
+  const count = parsePartySize(match?.[1] ?? '') ?? parseUnnamedGuests(match?.[1] ?? '');
+  return match === null || count !== null ? -1 : match.index;
+}
+
+function removePostalAddress(text: string): string {
+  const streetIndex = findStreetIndex(text);
   if (streetIndex !== -1) return text.slice(0, streetIndex);
   const postcodeIndex = text.search(TRAILING_POSTCODE);
   if (postcodeIndex === -1) return text;

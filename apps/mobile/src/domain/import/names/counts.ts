@@ -1,5 +1,6 @@
 import { getWords, isPhraseIn } from '../vocabulary';
 import {
+  ADULT_WORDS,
   DETERMINERS,
   FAMILY_WORDS,
   NO_WORDS,
@@ -19,7 +20,7 @@ export interface UnnamedGuests {
 // "Guest of Tom Reid", "Begleitung von Eva" and "Tom's guest"
 const OWNER =
   / of .+$|^.+['’]s |(?<=^(?:begleit|acc?ompa|conjoint|invit|partner|pareja|ospite|introduc)\S*) (?:von|de|di|van) .+$/i;
-const ZERO_DECIMALS = /[.,]0{1,2}$/;
+const ZERO_DECIMALS = /[.,]0{1,2}(E\+0+)?$/i;
 
 function parseNumberWord(word: string): number | null {
   if (/^\d+$/.test(word)) return Number(word);
@@ -27,9 +28,10 @@ function parseNumberWord(word: string): number | null {
   return index === -1 ? null : index + 1;
 }
 
-/** Parses "4", "4.0", "x4", "four" and "4 people". Returns null for any other text. */
+/** Parses "4", "4.0", "x4", "four", "4 people" and "2 adults, 2 kids". Otherwise returns null. */
 export function parsePartySize(text: string): number | null {
   const words = getWords(text.replace(ZERO_DECIMALS, '').replace(/^(party|family) of /i, ''));
+  if (words.some((candidate) => ADULT_WORDS.has(candidate))) return parseCountCell(text);
   const [word, ...otherWords] = words.filter((candidate) => !PARTY_SIZE_UNITS.has(candidate));
   return word === undefined || otherWords.length > 0 ? null : parseNumberWord(word);
 }

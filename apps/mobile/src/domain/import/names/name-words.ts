@@ -1,3 +1,4 @@
+import { HEADER_WORDS } from '../columns/header-words';
 import { createPhraseSet } from '../vocabulary';
 
 /** Honorifics and kinship terms, which precede a name and are not a first name. */
@@ -90,6 +91,8 @@ export const PARTY_SIZE_UNITS = createPhraseSet({
   it: 'persone',
   nl: 'persoon',
 });
+
+export const ADULT_WORDS = createPhraseSet(HEADER_WORDS.adult);
 
 export const YES_WORDS = createPhraseSet({
   en: 'yes, y, x, true, ok, allowed, maybe, invited',

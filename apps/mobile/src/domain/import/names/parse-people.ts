@@ -22,7 +22,8 @@ const NOBODY: People = { names: [], unnamedGuests: [], label: '', partySize: nul
 const MISSING_VALUE = /^(#[A-Z0-9/]+[!?]?|n\/a|N\/A|NULL|null|undefined)$/;
 // "Yes - Ben Weber" and "Yes (Ben Weber)"
 const FLAG_WITH_NAME = /^(\p{L}+)(?: ?[,:(]| [-–]) ?(.+?)\)?$/u;
-const TRAILING_MARKS = / ?(?:[?*✓✔✅❌❓]\uFE0F?){1,3}$/;
+// Bold markup, and marks that track replies
+const DECORATIONS = /^\*+| ?(?:[?*✓✔✅❌❓]\uFE0F?){1,3}$/g;
 
 function splitCell(cell: string, commaStyle: CommaStyle): People {
   if (cell === '' || MISSING_VALUE.test(cell)) return NOBODY;
@@ -32,7 +33,7 @@ function splitCell(cell: string, commaStyle: CommaStyle): People {
   for (const part of splitNames(namesText, label === '' ? commaStyle : 'list')) {
     const unnamedGuests = parseUnnamedGuests(part);
     if (unnamedGuests !== null) people.unnamedGuests.push(unnamedGuests);
-    else if (hasLetter(part)) people.names.push(part.replace(TRAILING_MARKS, ''));
+    else if (hasLetter(part)) people.names.push(part.replace(DECORATIONS, ''));
   }
   return people;
 }

@@ -36,9 +36,11 @@ function completeTitles(names: readonly string[]): readonly string[] {
 /** Gives each bare first name the next surname: "Anna" and "Ben Weber" are both Webers. */
 export function copySharedSurnames(names: readonly string[], isSpanish: boolean): string[] {
   if (names.length < 2) return [...names];
-  return completeTitles(names).map((name, index, completedNames) => {
-    if (!lacksSurname(name)) return name;
-    const fullName = completedNames.slice(index + 1).find((other) => !lacksSurname(other));
-    return joinNameParts(name, getSharedSurname(fullName ?? '', isSpanish));
+  let surname = '';
+  const reversedNames = [...completeTitles(names)].reverse().map((name) => {
+    if (lacksSurname(name)) return joinNameParts(name, surname);
+    surname = getSharedSurname(name, isSpanish);
+    return name;
   });
+  return reversedNames.reverse();
 }

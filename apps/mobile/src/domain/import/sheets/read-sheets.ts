@@ -22,6 +22,7 @@ function isPlainText(sample: string): boolean {
 }
 
 export async function readSheets(fileName: string, bytes: Uint8Array): Promise<SheetsResult> {
+  if (bytes.length === 0) return { kind: 'empty' };
   if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbook(bytes);
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) return { kind: 'protectedOrLegacyWorkbook' };
   if (/\.xlsx$/i.test(fileName)) return { kind: 'damagedWorkbook' };

@@ -27,6 +27,7 @@ function normalizeCell(text: string): string {
   if (text === '') return text;
   return normalizeText(text.slice(0, IMPORT_LIMITS.cellLength).replace(INVISIBLE_CHARACTERS, ''))
     .replace(/[^\S\n]+/g, ' ')
+    .replaceAll('&amp;', '&')
     .normalize('NFC');
 }
 
