@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { publishInvite, registerEvent } from '../../apps/server/test/support/app-client';
+import {
+  publishInvite,
+  registerEvent,
+  type EventClient,
+} from '../../apps/server/test/support/app-client';
 import { encodeReplyForm, FORM_HEADERS } from '../../apps/server/test/support/guest-client';
 import {
   ANNA,
@@ -12,14 +16,14 @@ import {
 } from '../../apps/server/test/support/records';
 import { startTestServer } from '../../apps/server/test/support/test-server';
 import {
-  createFormArbitrary,
-  createMutationArbitrary,
+  createBadForms,
+  createBadJsonBodies,
   headersArbitrary,
-  textArbitrary,
   urlTextArbitrary,
 } from './support/bad-input';
 
 const SEED = 20_250_913;
+const RANDOM_CASE_COUNT = 20;
 
 const server = await startTestServer({ config: { trustProxy: true } });
 afterAll(server.close);
@@ -44,12 +48,10 @@ interface Route {
   method: string;
   path: string;
   validBody?: string;
-  bodyArbitrary?: fc.Arbitrary<string>;
 }
 
 function describeJsonBody(value: object) {
-  const bodyArbitrary = createMutationArbitrary(value).map((body) => JSON.stringify(body) ?? '');
-  return { validBody: JSON.stringify(value), bodyArbitrary };
+  return { validBody: JSON.stringify(value), badBodies: createBadJsonBodies(value) };
 }
 
 const ROUTES_WITH_BODY = [
@@ -57,7 +59,7 @@ const ROUTES_WITH_BODY = [
   { method: 'PUT', path: '/events/:id', ...describeJsonBody(EVENT) },
   { method: 'PUT', path: '/invites/:token', ...describeJsonBody(INVITE) },
   { method: 'POST', path: '/events/:id/ack', ...describeJsonBody({ cursor: 1 }) },
-  { method: 'POST', path: '/r/:token', validBody: FORM, bodyArbitrary: createFormArbitrary(FORM) },
+  { method: 'POST', path: '/r/:token', validBody: FORM, badBodies: createBadForms(FORM) },
 ];
 
 const ROUTES: Route[] = [
@@ -120,7 +122,7 @@ async function resetVersions() {
 async function assertNoServerError(
   route: Route,
   arbitrary: fc.Arbitrary<Mutation>,
-  numRuns: number,
+  edgeCases: Mutation[],
 ) {
   const client = await registerEvent(server);
   const { token } = await publishInvite(client, {
@@ -133,7 +135,11 @@ async function assertNoServerError(
     expect(status).toBeLessThan(500);
     if (route.method === 'PUT' && status === 200) await resetVersions();
   });
-  await fc.assert(property, { seed: SEED, numRuns });
+  await fc.assert(property, {
+    seed: SEED,
+    examples: edgeCases.map((mutation) => [mutation]),
+    numRuns: edgeCases.length + RANDOM_CASE_COUNT,
+  });
 }
 
 test.each(ROUTES)('$method $path gives no 5xx for a generated URL or header', async (route) => {
@@ -143,14 +149,12 @@ test.each(ROUTES)('$method $path gives no 5xx for a generated URL or header', as
     fc.record({ headers: headersArbitrary }),
   );
 
-  await assertNoServerError(route, arbitrary, 25);
+  await assertNoServerError(route, arbitrary, [{ pathParameter: '%00' }, { query: 'since=1e30' }]);
 });
 
 test.each(ROUTES_WITH_BODY)('$method $path gives no 5xx for a generated body', async (route) => {
-  const body = fc.oneof(
-    { arbitrary: route.bodyArbitrary, weight: 9 },
-    { arbitrary: textArbitrary, weight: 1 },
-  );
+  const { arbitrary, edgeCases } = route.badBodies;
+  const toMutation = (body: string) => ({ body });
 
-  await assertNoServerError(route, fc.record({ body }), 80);
+  await assertNoServerError(route, arbitrary.map(toMutation), edgeCases.map(toMutation));
 });
