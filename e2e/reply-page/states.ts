@@ -179,8 +179,11 @@ export const REPLY_PAGE_STATES: ReplyPageState[] = [
   },
   {
     name: 'largest-form',
-    options: LARGEST_INVITATION,
-    runSteps: selectYes,
+    options: {
+      ...LARGEST_INVITATION,
+      reply: { ...LARGEST_REPLY, attendees: LARGEST_REPLY.attendees?.slice(0, 1) },
+    },
+    runSteps: openEditor,
     expectedText: 'Who’s coming?',
   },
   {

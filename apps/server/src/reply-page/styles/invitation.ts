@@ -14,8 +14,9 @@ export const INVITATION_STYLES = css`
   .invitation::before {
     content: '';
     display: block;
+    width: 64%;
     height: 28px;
-    margin-bottom: 14px;
+    margin: 0 auto 14px;
     background: var(--sprig) center / contain no-repeat;
   }
   .invitation::after {

@@ -12,6 +12,7 @@ export const STATUS_STYLES = css`
     display: block;
     padding-top: 1px;
     font-weight: 600;
+    text-wrap: balance;
   }
   .notice p,
   .notice ul {

@@ -19,6 +19,11 @@ export const THEME_STYLES = css`
     --pageMargin: 20px;
     ${formatCustomProperties(LIGHT_COLORS, LIGHT_ORNAMENTS)}
   }
+  @media (max-width: 18rem) {
+    :root {
+      --pageMargin: 8px;
+    }
+  }
   @media (prefers-color-scheme: dark) {
     :root {
       ${formatCustomProperties(DARK_COLORS, DARK_ORNAMENTS)}
