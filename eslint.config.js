@@ -70,9 +70,9 @@ export default defineConfig(
   expoConfig,
   typescript.configs.strict,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },

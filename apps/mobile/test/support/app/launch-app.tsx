@@ -1,15 +1,14 @@
 import { join } from 'node:path';
-import { configure, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { renderRouter, screen } from 'expo-router/testing-library';
 import { loadWedding } from '../../../dev/samples/load-wedding';
 import type { SampleWedding } from '../../../dev/samples/sample-wedding';
 import { ServicesContext } from '../../../src/services/services-context';
+import { waitUntil } from './screen-actions';
 import { openPhoneDatabase } from './stored-data';
 import { createTestPhone, type TestPhone } from './test-phone';
 import { SUMMER_WEDDING } from './weddings';
 
 const ROUTES_DIRECTORY = join(__dirname, '../../../src/app');
-
-configure({ asyncUtilTimeout: 20_000 });
 
 /** Starts the real routes on `phone`, and resolves when the first screen is visible. */
 export async function launchApp(phone: TestPhone = createTestPhone(), initialUrl = '/') {
@@ -20,7 +19,7 @@ export async function launchApp(phone: TestPhone = createTestPhone(), initialUrl
     wrapper: ({ children }) => <ServicesContext value={phone.services}>{children}</ServicesContext>,
   });
   jest.useRealTimers();
-  await waitFor(() => screen.getAllByRole('button'));
+  await waitUntil(() => screen.getAllByRole('button'));
   return phone;
 }
 
