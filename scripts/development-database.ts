@@ -9,11 +9,6 @@ const SETTING_HINT =
 const CONNECT_TIMEOUT_MS = 10_000;
 const MISSING_DATABASE_SQLSTATE = '3D000';
 
-/** Its message is complete: print it without a stack trace. */
-export class DevelopmentDatabaseError extends Error {
-  override name = 'DevelopmentDatabaseError';
-}
-
 function readEnvFile(): NodeJS.Dict<string> {
   return existsSync(ENV_FILE_URL) ? { ...parseEnv(readFileSync(ENV_FILE_URL, 'utf8')) } : {};
 }
@@ -22,7 +17,7 @@ function readEnvFile(): NodeJS.Dict<string> {
 export function getDevelopmentDatabaseUrl(): string {
   const url = process.env.DATABASE_URL || readEnvFile().DATABASE_URL || DEFAULT_DATABASE_URL;
   if (!URL.canParse(url) || !/^postgres(ql)?:\/\//.test(url)) {
-    throw new DevelopmentDatabaseError(`DATABASE_URL is not a PostgreSQL URL: ${SETTING_HINT}`);
+    throw new Error(`DATABASE_URL is not a PostgreSQL URL: ${SETTING_HINT}`);
   }
   return url;
 }
@@ -33,11 +28,11 @@ export function replaceDatabaseName(url: string, databaseName: string): string {
   return parsedUrl.href;
 }
 
-function createConnectionError(url: string, error: unknown): DevelopmentDatabaseError {
+function createConnectionError(url: string, error: unknown): Error {
   const { protocol, username, host } = new URL(url);
   // A refused connection to localhost is an AggregateError, which has a code and no message.
   const { message, code } = error as NodeJS.ErrnoException;
-  return new DevelopmentDatabaseError(
+  return new Error(
     `Cannot use PostgreSQL at ${protocol}//${username}@${host} (${message || code}).\n` +
       `Start PostgreSQL there, or ${SETTING_HINT}`,
   );
@@ -62,7 +57,7 @@ export async function runMaintenanceStatement(url: string, sql: string): Promise
   }
 }
 
-/** Throws a `DevelopmentDatabaseError` if PostgreSQL is unreachable or refuses the login. */
+/** If PostgreSQL is unreachable or refuses the login, the error's message says what to set. */
 export async function ensureDatabaseExists(url: string): Promise<void> {
   try {
     await runStatement(url, 'SELECT 1');

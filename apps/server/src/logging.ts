@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
 declare module 'fastify' {
@@ -18,16 +18,11 @@ export function getErrorCode(error: unknown): string {
   return error.cause === undefined ? code : `${code}/${getErrorCode(error.cause)}`;
 }
 
-/** Adds the code of `error` to the request's log line. A thrown error is recorded automatically. */
-export function recordError(request: FastifyRequest, error: unknown): void {
-  request.errorCode = getErrorCode(error);
-}
-
 /** Logs one line for each response, with the route pattern instead of the URL. */
 export function registerRequestLog(app: FastifyInstance, logger: Logger): void {
   app.decorateRequest('errorCode');
   app.addHook('onError', (request, _reply, error, done) => {
-    recordError(request, error);
+    request.errorCode = getErrorCode(error);
     done();
   });
   app.addHook('onResponse', ({ method, routeOptions, errorCode }, { statusCode }, done) => {
