@@ -56,24 +56,19 @@ export function getMealErrors(
   rows: readonly MealRow[],
   usedMealIds: ReadonlySet<string>,
 ): ErrorsByRowId | undefined {
+  const labels = rows.map((row) => normalizeLine(row.text).toLowerCase());
   const filledRows = getFilledRows(rows);
+  const visibleRows = filledRows.filter((row) => !row.hidden);
 
   return collectRowErrors(rows, (row, index) => {
-    const label = normalizeLine(row.text).toLowerCase();
-    if (label === '' && usedMealIds.has(row.id))
-      return 'Guests chose this meal, so it needs a name';
-    if (filledRows.length === 0 && index === 0) return 'Add at least one meal';
-    if (label === '') return undefined;
-
-    const filledIndex = filledRows.findIndex((filledRow) => filledRow.id === row.id);
-    const earlierRows = filledRows.slice(0, filledIndex);
-    if (earlierRows.some((earlierRow) => earlierRow.text.toLowerCase() === label)) {
-      return 'Another meal has this name';
-    }
-    if (filledIndex === 0 && filledRows.every((filledRow) => filledRow.hidden)) {
-      return 'Keep at least one meal visible';
-    }
-    if (filledIndex >= LIMITS.mealCount) return `Remove a meal: you can have ${LIMITS.mealCount}`;
+    const label = labels[index] ?? '';
+    if (label === '' && usedMealIds.has(row.id)) return 'This chosen meal needs a name';
+    if (label !== '' && labels.indexOf(label) < index) return 'Another meal has this name';
+    if (index === 0 && filledRows.length === 0) return 'Add at least one meal';
+    if (index === 0 && visibleRows.length === 0) return 'Keep at least one meal visible';
+    // Sync can restore deleted meals as hidden ones, beyond the limit.
+    if (row.id === visibleRows[LIMITS.mealCount]?.id)
+      return `Offer up to ${LIMITS.mealCount} meals`;
     return getLengthError(row.text, LIMITS.mealLabelLength);
   });
 }

@@ -19,7 +19,7 @@ const FAILURE_MESSAGES = {
   unknown: {
     title: 'The connection dropped',
     message:
-      'The old link may still work. Once you’re online, open this household: if it doesn’t say “Link not shared yet”, replace the link again.',
+      'The old link may work until you’re online again. The app then finishes replacing it, and you can share the new one.',
   },
   readOnly: READ_ONLY_MESSAGE,
 } satisfies Record<string, DialogMessage>;
