@@ -5,6 +5,7 @@ import {
   enterText,
   findButton,
   findControl,
+  findLabel,
   findText,
   launchWedding,
   openTab,
@@ -44,7 +45,7 @@ async function pasteList(text: string) {
 }
 
 async function readLabelsAfterClosing(phone) {
-  await waitUntil(() => expect(screen.queryByText(/^Up to .*, from/)).toBeNull());
+  await waitUntil(() => expect(screen.queryAllByText(/^Up to .*, from/).length).toBe(0));
   return (await readHouseholds(phone)).map(({ label }) => label);
 }
 
@@ -128,7 +129,7 @@ test('another sheet of a workbook can be chosen', async () => {
 test('the switch invites guests with an empty household cell alone', async () => {
   await chooseFile(readFixture('french-household-first-row.csv'));
 
-  fireEvent(await findControl('switch', 'Same household as above'), 'valueChange', false);
+  fireEvent(await findLabel('Same household as above'), 'valueChange', false);
 
   expect(await findText('11 households')).toBeVisible();
 });

@@ -1,5 +1,12 @@
 import type { Meal } from '@rsvp/contract';
-import { rangeRef, writeXlsx, type Cell, type CellStyle } from 'hucre/xlsx';
+import {
+  calculateRowHeight,
+  rangeRef,
+  writeXlsx,
+  type Cell,
+  type CellStyle,
+  type CellValue,
+} from 'hucre/xlsx';
 import type { SharedFile } from '../../services/sharing';
 import { getNamedAttendees, type NamedAttendee } from '../attendees';
 import type { WeddingEvent } from '../event';
@@ -28,9 +35,15 @@ const HEADER_STYLE: CellStyle = {
 const TEXT_STYLE: CellStyle = { numFmt: '@', alignment: { vertical: 'top', wrapText: true } };
 const NUMBER_STYLE: CellStyle = { alignment: { vertical: 'top', horizontal: 'left' } };
 
-// hucre writes these unchanged: the start of an error literal such as #N/A, which would become an
-// error cell; text that resembles an escape sequence; and two code points that XML forbids.
-const UNSAFE_CHARACTERS = /^#(?=[A-Z0-9/_]+[!?]?$)|_(?=x[0-9A-Fa-f]{4}_)|[\uFFFE\uFFFF]/g;
+// hucre does not escape text that resembles an escape sequence, or two code points that XML forbids.
+const UNSAFE_CHARACTERS = /_(?=x[0-9A-Fa-f]{4}_)|[\uFFFE\uFFFF]/g;
+const MAX_ROW_HEIGHT_POINTS = 409;
+
+const COLUMNS = Object.entries(SPREADSHEET_COLUMNS).map(([key, column]) => ({
+  ...column,
+  key: key as keyof PersonRow,
+  style: key === 'maxParty' ? NUMBER_STYLE : TEXT_STYLE,
+}));
 
 /** Applies the `_xHHHH_` escape of ECMA-376. Returns null, an empty cell, for empty text. */
 function encodeCellText(text = ''): string | null {
@@ -68,29 +81,49 @@ function createPersonRows(household: Household, meals: readonly Meal[]): PersonR
   return [...guestRows, ...plusOneRows];
 }
 
+/** Keys are "rowIndex,columnIndex". Row 0 is the header, which `grid` does not include. */
+function createCellOverrides(grid: readonly CellValue[][]): Map<string, Partial<Cell>> {
+  const cells = new Map<string, Partial<Cell>>(
+    COLUMNS.map((_, columnIndex) => [`0,${columnIndex}`, { style: HEADER_STYLE }]),
+  );
+  grid.forEach((values, rowIndex) => {
+    values.forEach((value, columnIndex) => {
+      // hucre writes a string such as "#N/A" as an error cell, unless it is rich text.
+      if (typeof value !== 'string' || !value.startsWith('#')) return;
+      cells.set(`${rowIndex + 1},${columnIndex}`, { richText: [{ text: value }] });
+    });
+  });
+  return cells;
+}
+
+/** Not every spreadsheet app grows a row to fit its text, which could hide an allergy. */
+function getRowHeight(values: CellValue[]): number {
+  const columnWidths = COLUMNS.map(({ width }) => width);
+  return Math.min(
+    calculateRowHeight(values, { wrapText: true, columnWidths }),
+    MAX_ROW_HEIGHT_POINTS,
+  );
+}
+
 /** Returns an XLSX workbook with one row for each invited guest and each attending plus-one. */
 export async function createSpreadsheet(
   event: WeddingEvent,
   households: readonly Household[],
 ): Promise<SharedFile> {
   const rows = households.flatMap((household) => createPersonRows(household, event.meals));
-  const columns = Object.entries(SPREADSHEET_COLUMNS).map(([key, column]) => ({
-    ...column,
-    key,
-    style: key === 'maxParty' ? NUMBER_STYLE : TEXT_STYLE,
-  }));
-  const headerCells = new Map<string, Partial<Cell>>(
-    columns.map((_, columnIndex) => [`0,${columnIndex}`, { style: HEADER_STYLE }]),
-  );
+  const grid = rows.map((row) => COLUMNS.map(({ key }) => row[key]));
   const content = await writeXlsx({
     sheets: [
       {
         name: 'Guests',
-        columns,
+        columns: COLUMNS,
         data: rows,
-        cells: headerCells,
+        cells: createCellOverrides(grid),
+        rowDefs: new Map(
+          grid.map((values, index) => [index + 1, { height: getRowHeight(values) }]),
+        ),
         freezePane: { rows: 1 },
-        autoFilter: { range: rangeRef(0, 0, rows.length, columns.length - 1) },
+        autoFilter: { range: rangeRef(0, 0, rows.length, COLUMNS.length - 1) },
         pageSetup: { orientation: 'landscape', fitToPage: true, fitToWidth: 1, fitToHeight: 0 },
       },
     ],

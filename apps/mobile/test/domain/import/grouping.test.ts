@@ -89,3 +89,9 @@ test('a plus-one on a row of their own joins the guest above', () => {
 
   expect(summarizeHouseholds(preview)).toEqual(['Amy Poe | 2', 'Cal Orr | 1']);
 });
+
+test('a numbered placeholder counts as a plus-one', () => {
+  const preview = previewLines(['Household;Name', 'Poes;Amy Poe', 'Poes;Guest 2']);
+
+  expect(summarizeHouseholds(preview)).toEqual(['Amy Poe | 2']);
+});

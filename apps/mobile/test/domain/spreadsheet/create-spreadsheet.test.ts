@@ -78,6 +78,17 @@ test.each(['=1+1', '#N/A', '007', 'TRUE'])('the name %s is a text cell', async (
   expect(worksheetXml).toMatch(/<c r="B2" t="s"[^>]*><v>\d+<\/v><\/c>/);
 });
 
+test('a row is as tall as its dietary note', async () => {
+  const household = buildHousehold({
+    guestReply: buildGuestReply({ dietary: 'Nuts\nMilk\nEggs' }),
+  });
+  const { content } = await createSpreadsheet(buildEvent(), [household]);
+
+  const { sheets } = await readXlsx(content);
+
+  expect(sheets[0].rowDefs.get(1).height).toBe(45);
+});
+
 describe('importing the spreadsheet', () => {
   test('keeps every name as written', async () => {
     const names = [

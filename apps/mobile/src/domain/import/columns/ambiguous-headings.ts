@@ -24,7 +24,6 @@ function confirmGuess(column: Column): HeadingKind | null {
   switch (kind) {
     case 'partySize':
     case 'guests':
-      return hasCounts(column) ? 'guests' : null;
     case 'children':
     case 'adultCount':
       return hasCounts(column) ? kind : null;

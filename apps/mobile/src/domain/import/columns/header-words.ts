@@ -119,7 +119,7 @@ export const HEADER_WORDS = {
   },
   /** Carries no meaning in a heading. */
   filler: {
-    en: 's, of, in, on, the, and, or, per, for, your, full, main, contact, primary, lead, head, display, formal, optional, required, reserved, has, gets',
+    en: 's, of, in, on, the, and, or, per, for, your, full, main, contact, primary, lead, head, display, formal, optional, required, reserved, definitely, has, gets',
     de: 'der, des, im, und, mit, auf, dem, vollständiger, voller',
     fr: 'de, du, d, l, la, le, et, sur, complet',
     es: 'a, del, el, en, y, completo, principal, asignados, permitidos',

@@ -32,11 +32,11 @@ function hasPartySizes(column: Column, names: readonly string[]): boolean {
   return !isNumbering && numbers.length <= 8 && !groupsRelatives(column, names);
 }
 
-/** Returns true for many small groups that are called families, or labelled on their first rows. */
+/** Returns true for many small groups under "Family" or "Group name", or labelled only once. */
 function hasSmallGroups(column: Column): boolean {
   const groupCount = new Set(column.values).size;
   const isOnFirstRows = !hasRepeats(column) && column.cells[0] !== '' && column.cells.includes('');
-  if (!isOnFirstRows && !/fami/i.test(column.heading)) return false;
+  if (!isOnFirstRows && !/fami|name|nom|naam/i.test(column.heading)) return false;
   return hasFreeText(column) && groupCount >= Math.max(3, column.cells.length / 4);
 }
 

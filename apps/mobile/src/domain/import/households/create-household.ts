@@ -14,6 +14,8 @@ export interface HouseholdResult {
   skippedRows: SkippedRow[];
 }
 
+const NUMBERED_PLACEHOLDER = /^(guest|child|kid|gast|kind|invité|enfant|invitado|ospite) #?\d$/i;
+
 /** A size that is repeated on every row is the household's. Different sizes are added. */
 function getStatedSize(entries: readonly Entry[]): number | null {
   const sizes = entries
@@ -53,12 +55,13 @@ export function createHousehold(group: readonly Entry[]): HouseholdResult {
     isUnnamed && index === 0 ? nameAfterLabel(entry) : entry,
   );
   const entries = allEntries.filter((entry) => !hasLongName(entry) && !mentionsNobody(entry));
-  const names = entries.flatMap((entry) => entry.names);
+  const allNames = entries.flatMap((entry) => entry.names);
+  const names = allNames.filter((name, index) => index === 0 || !NUMBERED_PLACEHOLDER.test(name));
   const unnamedGuests = entries.flatMap((entry) => entry.unnamedGuests);
   const statedSize = getStatedSize(allEntries);
   // A stated size replaces the estimate for "and family".
   const countedGuests = unnamedGuests.filter(({ isExact }) => isExact || statedSize === null);
-  const maxParty = Math.max(statedSize ?? 0, names.length + countUnnamedGuests(countedGuests));
+  const maxParty = Math.max(statedSize ?? 0, allNames.length + countUnnamedGuests(countedGuests));
   const isValid = names.length > 0 && maxParty <= LIMITS.maxParty;
 
   // A first row with only a label is used: it opens the household.

@@ -31,6 +31,11 @@ function areRelatives(entry: Entry, other: Entry | undefined): boolean {
   return haveSameSurname(entry.names[0] ?? '', other?.names[0] ?? '');
 }
 
+function haveSameKey(entry: Entry, other: Entry | undefined): boolean {
+  const key = getHouseholdKey(entry);
+  return key !== '' && other !== undefined && key === getHouseholdKey(other);
+}
+
 function countRepeatedKeys(entries: readonly Entry[]): number {
   const keys = entries.map(getHouseholdKey).filter((key) => key !== '');
   return keys.length - new Set(keys).size;
@@ -44,16 +49,17 @@ export function detectEmptyHouseholdRule(entries: readonly Entry[]): EmptyHouseh
   if (pairs.length === 0 || entries.every(hasEmptyHouseholdCell)) return null;
 
   const relativeRatio = getRatio(pairs, ({ entry, previous }) => areRelatives(entry, previous));
-  const groupedRowCount =
-    countRepeatedKeys(entries) + entries.filter(isMarkedAsContinuation).length;
+  const groupedRowCount = entries.filter(
+    (entry, index) => isMarkedAsContinuation(entry) || haveSameKey(entry, entries[index - 1]),
+  ).length;
   // A list that groups some rows explicitly leaves the cell empty for people who come alone.
-  if (groupedRowCount >= pairs.length) return 'alone';
+  if (groupedRowCount >= pairs.length / 5) return 'alone';
   if (relativeRatio >= 0.5) return 'sameAsAbove';
 
   const startsEmpty = pairs[0]?.previous === undefined;
   const hasWholeHouseholds = getRatio(pairs, ({ entry }) => describesWholeHousehold(entry)) > 0.25;
   const hasRowPerHousehold = getRatio(entries, ({ names }) => names.length > 1) > 0.25;
-  const hasGroups = groupedRowCount > 0 && relativeRatio < 0.25;
+  const hasGroups = groupedRowCount + countRepeatedKeys(entries) > 0 && relativeRatio < 0.25;
   return startsEmpty || hasWholeHouseholds || hasRowPerHousehold || hasGroups
     ? 'alone'
     : 'sameAsAbove';

@@ -10,6 +10,8 @@ import { IMPORT_LIMITS, type ImportError } from '../import-error';
 import { createRows, type Sheet, type SheetsResult } from './sheet';
 
 const EMPTY_DEFLATE_STREAM_BYTES = 8;
+// hucre refuses a sheet that spans 20 million cells, with the error class of a damaged file.
+const GRID_LIMIT_MESSAGE = /spans \d+ rows/;
 
 function listArchiveEntries(bytes: Uint8Array): UnzipFileInfo[] {
   const entries: UnzipFileInfo[] = [];
@@ -62,8 +64,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<SheetsResult> {
       range: rangeRef(0, 0, XLSX_MAX_ROWS_PER_SHEET - 1, IMPORT_LIMITS.columnCount - 1),
     });
     worksheets = workbook.sheets;
-  } catch {
-    return { kind: 'damagedWorkbook' };
+  } catch (error) {
+    return { kind: GRID_LIMIT_MESSAGE.test(String(error)) ? 'tooManyRows' : 'damagedWorkbook' };
   }
   return { kind: 'sheets', sheets: worksheets.map(createSheet) };
 }
