@@ -9,7 +9,7 @@ import {
 } from '@rsvp/contract';
 import type { Pool, PoolClient } from 'pg';
 import { toVersionedEvent, type VersionedEventRow } from './events';
-import { runQuery, type Queryable } from './pool';
+import { runQuery, type PreparedStatement, type Queryable } from './pool';
 import { saveReply } from './replies';
 import { runTransaction } from './transaction';
 
@@ -40,25 +40,31 @@ interface InvitationRow extends VersionedEventRow {
   reply: ReplyContent | null;
 }
 
-export const SELECT_INVITATION_SQL = `
-  SELECT events.id, name, date, list_open, meals, venue, reply_by_date, reply_page_message,
-         events.version, delete_after, guests, max_party, server_revision,
-         (SELECT json_build_object(
-            'attending', attending, 'attendees', attendees, 'dietary', dietary, 'note', note)
-          FROM replies WHERE token = $1) AS reply
-  FROM invites JOIN events ON events.id = invites.event_id
-  WHERE token = $1 AND NOT revoked`;
+export const SELECT_INVITATION: PreparedStatement = {
+  name: 'select_invitation',
+  text: `
+    SELECT events.id, name, date, list_open, meals, venue, reply_by_date, reply_page_message,
+           events.version, delete_after, guests, max_party, server_revision,
+           (SELECT json_build_object(
+              'attending', attending, 'attendees', attendees, 'dietary', dietary, 'note', note)
+            FROM replies WHERE token = $1) AS reply
+    FROM invites JOIN events ON events.id = invites.event_id
+    WHERE token = $1 AND NOT revoked`,
+};
 
-export const LOCK_EVENT_SQL = `
-  SELECT 1 FROM events
-  WHERE id = (SELECT event_id FROM invites WHERE token = $1) FOR NO KEY UPDATE`;
+export const LOCK_EVENT: PreparedStatement = {
+  name: 'lock_event',
+  text: `
+    SELECT 1 FROM events
+    WHERE id = (SELECT event_id FROM invites WHERE token = $1) FOR NO KEY UPDATE`,
+};
 
 /** Returns null for an unknown or revoked token. */
 export async function getInvitation(
   database: Queryable,
   token: string,
 ): Promise<Invitation | null> {
-  const [row] = await runQuery<InvitationRow>(database, SELECT_INVITATION_SQL, [token]);
+  const [row] = await runQuery<InvitationRow>(database, SELECT_INVITATION, [token]);
   if (row === undefined) return null;
   return {
     eventId: row.id,
@@ -76,7 +82,7 @@ export async function getInvitation(
  * The invite is therefore read in a second statement, which sees a concurrent revocation.
  */
 async function lockInvitation(client: PoolClient, token: string): Promise<Invitation | null> {
-  const lockedRows = await runQuery(client, LOCK_EVENT_SQL, [token]);
+  const lockedRows = await runQuery(client, LOCK_EVENT, [token]);
   return lockedRows.length === 0 ? null : getInvitation(client, token);
 }
 

@@ -3,6 +3,12 @@ import { DatabaseUnavailableError } from './errors';
 
 export type Queryable = Pool | PoolClient;
 
+/** PostgreSQL parses and plans it once for each connection instead of once for each call. */
+export interface PreparedStatement {
+  name: string;
+  text: string;
+}
+
 function ignoreConnectionError(): void {
   // The affected query rejects, and the pool discards the client.
 }
@@ -39,11 +45,12 @@ export async function acquireClient(database: Pool): Promise<PoolClient> {
 
 export async function runQuery<Row extends QueryResultRow>(
   database: Queryable,
-  sql: string,
+  statement: string | PreparedStatement,
   values: unknown[] = [],
 ): Promise<Row[]> {
+  const query = typeof statement === 'string' ? { text: statement } : statement;
   try {
-    const result = await database.query<Row>(sql, values);
+    const result = await database.query<Row>({ ...query, values });
     return result.rows;
   } catch (error) {
     throw new DatabaseUnavailableError(error);

@@ -1,6 +1,6 @@
 import type { Reply, ReplyBatch, ReplyContent } from '@rsvp/contract';
 import type { PoolClient } from 'pg';
-import { runQuery, type Queryable } from './pool';
+import { runQuery, type PreparedStatement, type Queryable } from './pool';
 
 interface ReplyRow extends ReplyContent {
   token: string;
@@ -28,18 +28,21 @@ const NEXT_SEQUENCE_NUMBER_SQL = `
  * `updated_at` is the sequence number read as a time. It therefore increases with every write,
  * even if the clock of this server instance is behind the clock of another.
  */
-export const SAVE_REPLY_SQL = `
-  WITH next AS (${NEXT_SEQUENCE_NUMBER_SQL}),
-       revision AS (UPDATE invites SET server_revision = server_revision + 1 WHERE token = $3)
-  INSERT INTO replies
-    (event_id, token, attending, attendees, dietary, note, sequence_number, updated_at)
-  SELECT $1, $3, $4, $5, $6, $7, sequence_number, to_timestamp(sequence_number / 1000.0)
-  FROM next
-  ON CONFLICT (token) DO UPDATE
-  SET attending = excluded.attending, attendees = excluded.attendees,
-      dietary = excluded.dietary, note = excluded.note,
-      sequence_number = excluded.sequence_number, updated_at = excluded.updated_at,
-      acknowledged_at = NULL`;
+export const SAVE_REPLY: PreparedStatement = {
+  name: 'save_reply',
+  text: `
+    WITH next AS (${NEXT_SEQUENCE_NUMBER_SQL}),
+         revision AS (UPDATE invites SET server_revision = server_revision + 1 WHERE token = $3)
+    INSERT INTO replies
+      (event_id, token, attending, attendees, dietary, note, sequence_number, updated_at)
+    SELECT $1, $3, $4, $5, $6, $7, sequence_number, to_timestamp(sequence_number / 1000.0)
+    FROM next
+    ON CONFLICT (token) DO UPDATE
+    SET attending = excluded.attending, attendees = excluded.attendees,
+        dietary = excluded.dietary, note = excluded.note,
+        sequence_number = excluded.sequence_number, updated_at = excluded.updated_at,
+        acknowledged_at = NULL`,
+};
 
 export async function saveReply(
   client: PoolClient,
@@ -47,7 +50,7 @@ export async function saveReply(
   reply: ReplyContent,
   now: number,
 ): Promise<void> {
-  await runQuery(client, SAVE_REPLY_SQL, [
+  await runQuery(client, SAVE_REPLY, [
     eventId,
     now,
     token,
