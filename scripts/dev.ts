@@ -17,9 +17,8 @@ interface Target {
   expoEnvironment: Record<string, string>;
 }
 
-async function requireFreePort(variableName: string, defaultPort: number): Promise<number> {
-  const value = process.env[variableName];
-  const port = Number(value || defaultPort);
+async function requireFreePort(variableName: string, value: string): Promise<number> {
+  const port = Number(value);
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
     throw new Error(`${variableName} must be an integer between 1 and 65535, received "${value}".`);
   }
@@ -72,8 +71,8 @@ async function runProcesses(): Promise<number> {
   const { values } = parseArgs({ options: { device: { type: 'boolean' } } });
   if (existsSync('.env')) process.loadEnvFile('.env');
   const databaseUrl = getDevelopmentDatabaseUrl();
-  const serverPort = await requireFreePort('PORT', 3000);
-  const appPort = await requireFreePort('METRO_PORT', 8081);
+  const serverPort = await requireFreePort('PORT', process.env.PORT || '3000');
+  const appPort = await requireFreePort('METRO_PORT', process.env.METRO_PORT || '8081');
   await ensureDatabaseExists(databaseUrl);
   const prepareTarget = values.device ? prepareDeviceTarget : prepareBrowserTarget;
   const target = await prepareTarget(serverPort, appPort);

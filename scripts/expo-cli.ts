@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
@@ -19,12 +21,18 @@ export const EXPO_HEADLESS_ENVIRONMENT = {
 
 /** Runs a Node script in `projectDirectory` and returns its standard output. Throws if it fails. */
 function runScript(projectDirectory: string, nodeArguments: string[]): string {
+  // Metro's cache, in the temporary directory, keeps inlined EXPO_PUBLIC_ values. A separate one
+  // keeps the address below out of a real build on the same computer.
+  const temporaryDirectory = path.join(tmpdir(), 'rsvp-check-cache');
+  mkdirSync(temporaryDirectory, { recursive: true });
   return execFileSync(process.execPath, nodeArguments, {
     cwd: projectDirectory,
-    // The app config requires an HTTPS address. Nothing connects to it.
     env: {
       ...process.env,
       ...EXPO_HEADLESS_ENVIRONMENT,
+      TMPDIR: temporaryDirectory,
+      TEMP: temporaryDirectory,
+      // The app config requires an HTTPS address. Nothing connects to it.
       EXPO_PUBLIC_SERVER_URL: 'https://rsvp.invalid',
     },
     encoding: 'utf8',

@@ -1,6 +1,6 @@
 // Expo transpiles only this file. tsx loads its TypeScript imports.
 import 'tsx/cjs';
-import { createRunOncePlugin } from 'expo/config-plugins';
+import { createRunOncePlugin, type ConfigPlugin } from 'expo/config-plugins';
 import { createExpoConfig } from './expo-config';
 import { parseServerUrl } from './src/platform/server-url';
 
@@ -9,7 +9,7 @@ parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, ['https']);
 
 // Expo applies the plugin of expo-dev-client wherever the workspace can resolve it, which adds a
 // local network permission. A plugin runs once for each name, so an empty one replaces it.
-const withoutDevClient = createRunOncePlugin<void>((config) => config, 'expo-dev-client');
+const withoutDevClient: ConfigPlugin = createRunOncePlugin((config) => config, 'expo-dev-client');
 
 export default withoutDevClient(
   createExpoConfig({
