@@ -7,5 +7,6 @@ export * from './screen-actions';
 export * from './server-data';
 export * from './stored-data';
 export * from './test-phone';
+export * from './wait-until';
 export * from './weddings';
 export * from '../picked-file';

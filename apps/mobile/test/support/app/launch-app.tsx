@@ -3,9 +3,9 @@ import { renderRouter, screen } from 'expo-router/testing-library';
 import { loadWedding } from '../../../dev/samples/load-wedding';
 import type { SampleWedding } from '../../../dev/samples/sample-wedding';
 import { ServicesContext } from '../../../src/services/services-context';
-import { waitUntil } from './screen-actions';
 import { openPhoneDatabase } from './stored-data';
 import { createTestPhone, type TestPhone } from './test-phone';
+import { waitUntil } from './wait-until';
 import { SUMMER_WEDDING } from './weddings';
 
 const ROUTES_DIRECTORY = join(__dirname, '../../../src/app');

@@ -1,28 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform, RefreshControl } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
-import { measureLists } from './lists';
 import type { TestPhone } from './test-phone';
+import { waitUntil } from './wait-until';
 
 type Name = string | RegExp;
-
-const WAIT_TIMEOUT_MS = 20_000;
-const RETRY_DELAY_MS = 25;
-
-/** Retries `check` until it no longer throws. The app runs undisturbed between two attempts. */
-export async function waitUntil<Result>(check: () => Result): Promise<Awaited<Result>> {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (Date.now() < deadline) {
-    try {
-      return await check();
-    } catch {
-      await sleep(RETRY_DELAY_MS);
-      measureLists();
-    }
-  }
-  return await check();
-}
 
 // A failing `getBy` query formats the whole tree for its error, which is too slow to retry.
 function findElement(queryElement: () => ReactTestInstance | null, description: string) {
