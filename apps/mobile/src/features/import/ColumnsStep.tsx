@@ -87,7 +87,7 @@ export function ColumnsStep({ review, onDone }: ColumnsStepProps): ReactElement 
         items={listFilledColumns(sheet, layout)}
         header={
           <>
-            <PageHeading title="Columns" subtitle="Tap a column to change what it’s used for." />
+            <PageHeading title="Columns" subtitle="Tap one to change how it’s used." />
             <RowGroup>
               <ActionRow
                 icon={TableIcon}

@@ -60,7 +60,7 @@ export function SourceStep({ errorMessage, pickAction, onPaste }: SourceStepProp
           <EmptyState
             icon={FileDownIcon}
             title="Bring your list along"
-            message="Use an Excel or CSV file, or paste names from your notes."
+            message="Use an Excel or CSV file, or paste the names."
           >
             <FeatureList features={FEATURES} />
           </EmptyState>

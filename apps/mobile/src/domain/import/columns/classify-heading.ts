@@ -78,6 +78,8 @@ export function guessHeadingKind(heading: string): HeadingKind | null {
 /** Returns null unless every word of `heading` outside parentheses is known. */
 export function classifyHeading(heading: string): HeadingKind | null {
   if (heading.length > MAX_HEADING_LENGTH || REFERENCE_HEADING.test(heading)) return null;
+  // "2 adults" is a value.
+  if (/^\d+ /.test(heading)) return null;
   const terms = findTerms(heading.replace(/(?<=\S) ?\((?!first|last|\+|plus).*\)/i, ''));
   return terms.has(undefined) ? null : applyRules(terms);
 }

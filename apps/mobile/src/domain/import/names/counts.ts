@@ -20,7 +20,7 @@ export interface UnnamedGuests {
 // "Guest of Tom Reid", "Begleitung von Eva" and "Tom's guest"
 const OWNER =
   / of .+$|^.+['’]s |(?<=^(?:begleit|acc?ompa|conjoint|invit|partner|pareja|ospite|introduc)\S*) (?:von|de|di|van) .+$/i;
-const ZERO_DECIMALS = /[.,]0{1,2}(E\+0+)?$/i;
+const ZERO_DECIMALS = /([.,]0{1,2})?(E\+0+)?$/i;
 
 function parseNumberWord(word: string): number | null {
   if (/^\d+$/.test(word)) return Number(word);
