@@ -32,7 +32,6 @@ test('a refused login names the address without the password', async () => {
 
 test('a DATABASE_URL of another form gets a message that gives the form', () => {
   vi.stubEnv('DATABASE_URL', 'localhost:5432');
-  onTestFinished(() => void vi.unstubAllEnvs());
 
   expect(getDevelopmentDatabaseUrl).toThrow('postgres://USER:PASSWORD@HOST:PORT/DATABASE');
 });
