@@ -19,7 +19,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
       subtitle={subtitle}
       accessory={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.confirmedChart, false: colors.inputBorder }}

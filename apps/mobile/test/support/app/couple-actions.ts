@@ -3,7 +3,7 @@ import {
   answerDialog,
   enterText,
   findButton,
-  findControl,
+  findLabel,
   openTab,
   pickDate,
   pressButton,
@@ -67,7 +67,7 @@ export async function deleteHousehold(phone: TestPhone, label?: string) {
 
 export async function saveListOpen(isOpen: boolean) {
   await pressButton('Edit event');
-  fireEvent(await findControl('switch', 'List open'), 'valueChange', isOpen);
+  fireEvent(await findLabel('List open'), 'valueChange', isOpen);
   await pressButton('Save');
 }
 
