@@ -37,7 +37,7 @@ export function createBrowserServices(
       getState: getPreviewSettings,
       updateState: updatePreviewSettings,
     }),
-    sharing: { shareText, shareFile: downloadFile },
+    sharing: { shareText, shareFile: downloadFile, deleteTemporaryFiles: () => undefined },
     printing: { sharePdf },
     dialogs: createDialogs(showAlert),
     DatePicker,

@@ -1,15 +1,14 @@
 import type { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 import type { Sharing } from '../services/sharing';
 import { deleteTemporaryFiles, prepareTemporaryFile } from './temporary-files';
 
 /** Android takes the type from `mimeType`. iOS takes it from the extension, and ignores `UTI`. */
 export async function shareTemporaryFile(file: File, mimeType: string): Promise<void> {
+  // The file must outlive this call. An Android app may read it after the chooser has closed, and
+  // on iOS the call also resolves when an activity is cancelled while the sheet stays open.
   await shareAsync(file.uri, { mimeType, dialogTitle: file.name });
-  // An Android app may read the file after the chooser has closed, so there it stays until the
-  // next temporary file or the next launch.
-  if (Platform.OS === 'ios') deleteTemporaryFiles();
 }
 
 export const sharing: Sharing = {
@@ -27,4 +26,6 @@ export const sharing: Sharing = {
     file.write(content);
     await shareTemporaryFile(file, mimeType);
   },
+
+  deleteTemporaryFiles,
 };

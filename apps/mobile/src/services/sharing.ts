@@ -22,4 +22,6 @@ export interface Sharing {
   shareText(text: SharedText): Promise<ShareResult>;
   /** The platforms do not report whether the file was saved or sent. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the last shared file, which otherwise stays until the next file or launch. */
+  deleteTemporaryFiles(): void;
 }

@@ -55,6 +55,7 @@ export function createTestPhone({
         return phone.shareResult;
       },
       shareFile: async (file) => void phone.sharedFiles.push(file),
+      deleteTemporaryFiles: jest.fn(),
     },
     printing: { sharePdf: async (document) => void phone.sharedPdfs.push(document) },
     dialogs: createDialogs(
