@@ -10,7 +10,7 @@ import {
 } from './field-schemas';
 import { LIMITS } from './limits';
 
-export const mealSchema = z.object({
+const mealSchema = z.object({
   id: idSchema,
   label: createLineSchema(LIMITS.mealLabelLength).min(1),
   hidden: z.boolean(),

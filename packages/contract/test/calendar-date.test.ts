@@ -43,9 +43,9 @@ test('the event date range ends five years ahead', () => {
 });
 
 test('an event is deleted 90 days after its date', () => {
-  expect(getDeleteAfterDate('2025-09-13', '2025-06-01')).toBe('2025-12-12');
+  expect(getDeleteAfterDate('2025-09-13', Date.parse('2025-06-01'))).toBe('2025-12-12');
 });
 
 test('an event with a long past date is kept for 7 days', () => {
-  expect(getDeleteAfterDate('2015-09-13', '2025-06-01')).toBe('2025-06-08');
+  expect(getDeleteAfterDate('2015-09-13', Date.parse('2025-06-01'))).toBe('2025-06-08');
 });

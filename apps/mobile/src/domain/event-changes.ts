@@ -11,18 +11,9 @@ import type { Household } from './household';
 import { getUsedMealIds } from './meal-usage';
 import { getNextVersion } from './synced-record';
 
-// The server counts retention in UTC days.
-function getServerDate(now: number): CalendarDate {
-  return getCalendarDate(now, 'utc');
-}
-
-/** Returns the date on which the server deletes an event whose `eventDate` it receives at `now`. */
-export function getExpiryDate(eventDate: CalendarDate, now: number): CalendarDate {
-  return getDeleteAfterDate(eventDate, getServerDate(now));
-}
-
+/** The server counts retention in UTC days. */
 export function isPastRetention(eventDate: CalendarDate, now: number): boolean {
-  return countDaysBetween(eventDate, getServerDate(now)) >= EVENT_RETENTION_DAYS;
+  return countDaysBetween(eventDate, getCalendarDate(now, 'utc')) >= EVENT_RETENTION_DAYS;
 }
 
 /** An absent optional field becomes `undefined`, so that spreading the result clears it. */
@@ -41,7 +32,7 @@ export function buildNewEvent(id: string, details: EventDetails, now: number): W
     serverEventId: null,
     serverState: 'active',
     syncedListOpen: details.listOpen,
-    deleteAfter: getExpiryDate(details.date, now),
+    deleteAfter: getDeleteAfterDate(details.date, now),
     isRestorePending: false,
     invitationTemplate: null,
     reminderTemplate: null,
@@ -67,6 +58,7 @@ export function applyEventDetails(
     ...event,
     ...pickEventDetails(details),
     meals: [...details.meals, ...keptMeals],
-    deleteAfter: details.date === event.date ? event.deleteAfter : getExpiryDate(details.date, now),
+    deleteAfter:
+      details.date === event.date ? event.deleteAfter : getDeleteAfterDate(details.date, now),
   };
 }

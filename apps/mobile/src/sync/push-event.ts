@@ -1,11 +1,11 @@
-import { LIMITS, type Meal, type VersionedEvent } from '@rsvp/contract';
+import { getDeleteAfterDate, LIMITS, type Meal, type VersionedEvent } from '@rsvp/contract';
 import {
   requireLocalData,
   updateLocalData,
   type LocalData,
 } from '../database/local-data-repository';
 import type { WeddingEvent } from '../domain/event';
-import { applyEventDetails, getExpiryDate, pickEventDetails } from '../domain/event-changes';
+import { applyEventDetails, pickEventDetails } from '../domain/event-changes';
 import { hasUnsyncedChanges } from '../domain/synced-record';
 import { requireServerEventId, type RunContext } from './run-context';
 
@@ -65,7 +65,7 @@ export async function registerEvent(context: RunContext): Promise<boolean> {
       serverEventId: result.body.eventId,
       syncedVersion: sentEvent.version,
       syncedListOpen: sentEvent.listOpen,
-      deleteAfter: getExpiryDate(event.date, clock.getTime()),
+      deleteAfter: getDeleteAfterDate(event.date, clock.getTime()),
       rejectionCode: null,
     },
     progress: { cursor: 0, acknowledgedCursor: 0 },

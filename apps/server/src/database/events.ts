@@ -1,5 +1,4 @@
 import {
-  getCalendarDate,
   getDeleteAfterDate,
   type CalendarDate,
   type Meal,
@@ -98,10 +97,6 @@ export async function findEvent(
   };
 }
 
-function calculateDeleteAfter(event: VersionedEvent, now: number): CalendarDate {
-  return getDeleteAfterDate(event.date, getCalendarDate(now, 'utc'));
-}
-
 /** Does nothing if an event or a tombstone has `secretHash`. */
 export async function insertEvent(
   database: Queryable,
@@ -115,7 +110,7 @@ export async function insertEvent(
     `INSERT INTO events (${CONTENT_COLUMNS}, delete_after, closed_at, admin_secret_hash)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      ON CONFLICT (admin_secret_hash) DO NOTHING`,
-    [...toContentValues(event), calculateDeleteAfter(event, now), closedAt, secretHash],
+    [...toContentValues(event), getDeleteAfterDate(event.date, now), closedAt, secretHash],
   );
 }
 
@@ -127,7 +122,7 @@ export async function updateEvent(
   now: number,
 ): Promise<void> {
   const deleteAfter =
-    event.date === stored.event.date ? stored.deleteAfter : calculateDeleteAfter(event, now);
+    event.date === stored.event.date ? stored.deleteAfter : getDeleteAfterDate(event.date, now);
   await runQuery(
     client,
     `UPDATE events

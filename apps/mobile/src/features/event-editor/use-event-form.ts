@@ -1,5 +1,9 @@
-import { formatCalendarDate, type CalendarDate, type EventDetails } from '@rsvp/contract';
-import { getExpiryDate } from '../../domain/event-changes';
+import {
+  formatCalendarDate,
+  getDeleteAfterDate,
+  type CalendarDate,
+  type EventDetails,
+} from '@rsvp/contract';
 import { getLocalDate } from '../../domain/time-format';
 import { useServices } from '../../services/services-context';
 import { useEditorForm, type EditorForm } from '../shared/use-editor-form';
@@ -17,7 +21,7 @@ export function useEventForm(
   async function confirmDate(date: CalendarDate): Promise<boolean> {
     const now = clock.getTime();
     if (date >= getLocalDate(now)) return true;
-    const deletionDate = formatCalendarDate(getExpiryDate(date, now));
+    const deletionDate = formatCalendarDate(getDeleteAfterDate(date, now));
     return dialogs.requestConfirmation({
       title: 'This date has passed',
       message: `With ${formatCalendarDate(date)} as your date, reply links stop working on ${deletionDate}.`,
