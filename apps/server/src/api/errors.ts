@@ -1,8 +1,6 @@
 import { LIMITS, type ErrorCode } from '@rsvp/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailableError } from '../database/errors';
-
-const RETRY_AFTER_SECONDS = 5;
+import { DatabaseUnavailableError, RETRY_AFTER_SECONDS } from '../database/errors';
 
 export interface ErrorResponse {
   statusCode: number;

@@ -1,3 +1,6 @@
+/** The `Retry-After` value of a response to a `DatabaseUnavailableError`. */
+export const RETRY_AFTER_SECONDS = 5;
+
 /** A database call failed or timed out. `cause` can contain row values, so it is never logged. */
 export class DatabaseUnavailableError extends Error {
   override name = 'DatabaseUnavailableError';

@@ -1,17 +1,13 @@
-import {
-  validateReply,
-  type CalendarDate,
-  type Guest,
-  type ReplyContent,
-  type ReplyDraft,
-  type ReplyError,
-  type VersionedEvent,
+import type {
+  CalendarDate,
+  Guest,
+  ReplyContent,
+  ReplyContext,
+  VersionedEvent,
 } from '@rsvp/contract';
-import type { Pool, PoolClient } from 'pg';
+import type { PoolClient } from 'pg';
 import { toVersionedEvent, type VersionedEventRow } from './events';
 import { runQuery, type PreparedStatement, type Queryable } from './pool';
-import { saveReply } from './replies';
-import { runTransaction } from './transaction';
 
 /** What a guest may see. The household label is private to the couple. */
 export interface Invitation {
@@ -24,12 +20,6 @@ export interface Invitation {
   serverRevision: number;
   reply: ReplyContent | null;
 }
-
-export type SubmitReplyResult =
-  | { kind: 'saved' }
-  | { kind: 'notFound' }
-  | { kind: 'closed'; invitation: Invitation }
-  | { kind: 'invalid'; invitation: Invitation; errors: ReplyError[] };
 
 interface InvitationRow extends VersionedEventRow {
   id: string;
@@ -81,32 +71,14 @@ export async function getInvitation(
  * A statement that waited for a lock still sees the other tables as they were before the wait.
  * The invite is therefore read in a second statement, which sees a concurrent revocation.
  */
-async function lockInvitation(client: PoolClient, token: string): Promise<Invitation | null> {
+export async function lockInvitation(
+  client: PoolClient,
+  token: string,
+): Promise<Invitation | null> {
   const lockedRows = await runQuery(client, LOCK_EVENT, [token]);
   return lockedRows.length === 0 ? null : getInvitation(client, token);
 }
 
-/** Validates and saves `draft` under the event's lock. `now` is in epoch milliseconds. */
-export function submitReply(
-  database: Pool,
-  token: string,
-  draft: ReplyDraft,
-  now: number,
-): Promise<SubmitReplyResult> {
-  return runTransaction(database, async (client) => {
-    const invitation = await lockInvitation(client, token);
-    if (invitation === null) return { kind: 'notFound' };
-    if (!invitation.event.listOpen) return { kind: 'closed', invitation };
-
-    const validation = validateReply(draft, {
-      guests: invitation.guests,
-      maxParty: invitation.maxParty,
-      meals: invitation.event.meals,
-      previousReply: invitation.reply,
-    });
-    if (validation.kind === 'invalid') return { ...validation, invitation };
-
-    await saveReply(client, { eventId: invitation.eventId, token }, validation.reply, now);
-    return { kind: 'saved' };
-  });
+export function toReplyContext({ guests, maxParty, event, reply }: Invitation): ReplyContext {
+  return { guests, maxParty, meals: event.meals, previousReply: reply };
 }

@@ -1,12 +1,10 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailableError } from '../database/errors';
+import { DatabaseUnavailableError, RETRY_AFTER_SECONDS } from '../database/errors';
 import type { FormFields } from './form-fields';
 import { getPageContext } from './page-context';
 import { FailurePage, type Failure } from './pages/FailurePage';
 import { sendPage } from './send-page';
-
-const RETRY_AFTER_SECONDS = 5;
 
 function sendFailurePage(
   reply: FastifyReply,

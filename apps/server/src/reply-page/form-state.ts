@@ -2,11 +2,10 @@ import {
   createReplyDraft,
   getAttendeeSlots,
   type AttendeeSlot,
-  type ReplyContext,
   type ReplyDraft,
   type ReplyError,
 } from '@rsvp/contract';
-import type { Invitation } from '../database/invitations';
+import { toReplyContext, type Invitation } from '../database/invitations';
 import { translateReplyError, type FormError } from './form-errors';
 import type { Texts } from './localization/en';
 
@@ -30,12 +29,7 @@ export function createFormState(
   texts: Texts,
   submission?: Submission,
 ): FormState {
-  const replyContext: ReplyContext = {
-    guests: invitation.guests,
-    maxParty: invitation.maxParty,
-    meals: invitation.event.meals,
-    previousReply: invitation.reply,
-  };
+  const replyContext = toReplyContext(invitation);
   const slots = getAttendeeSlots(replyContext);
   const draft = submission?.draft ?? createReplyDraft(replyContext);
   const errors = submission?.errors.map((error) => translateReplyError(error, draft, slots, texts));

@@ -1,7 +1,8 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { AppDependencies } from '../app-dependencies';
-import { submitReply, type Invitation } from '../database/invitations';
+import type { Invitation } from '../database/invitations';
+import { submitReply } from '../operations/reply-operations';
 import { createCalendarFile } from './calendar-file';
 import { sendInvalidLinkPage } from './failure-responses';
 import { parseReplyDraft, type FormFields } from './form-fields';
