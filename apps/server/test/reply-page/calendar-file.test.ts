@@ -40,6 +40,24 @@ test.each(['Etc/GMT+12', 'Europe/Berlin', 'Pacific/Kiritimati'])(
   },
 );
 
+test('a later edit of the event has a higher sequence', async () => {
+  const version = Date.parse('2025-06-01');
+
+  const earlierFile = await getCalendarFile({ event: { version } });
+  const laterFile = await getCalendarFile({ event: { version: version + 1000 } });
+
+  expect(laterFile.event.sequence).toBeGreaterThan(earlierFile.event.sequence);
+});
+
+test.each([
+  [1, 0],
+  [Date.parse('2100-01-01'), 2_147_483_647],
+])('version %i is clamped to sequence %i', async (version, expectedSequence) => {
+  const { event } = await getCalendarFile({ event: { version } });
+
+  expect(event.sequence).toBe(expectedSequence);
+});
+
 test('the file omits the token', async () => {
   const { body, token } = await getCalendarFile();
 
