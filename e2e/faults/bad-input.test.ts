@@ -1,10 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import {
-  publishInvite,
-  registerEvent,
-  type EventClient,
-} from '../../apps/server/test/support/app-client';
+import { registerEvent } from '../../apps/server/test/support/app-client';
 import { encodeReplyForm, FORM_HEADERS } from '../../apps/server/test/support/guest-client';
 import {
   ANNA,
@@ -35,7 +31,11 @@ const EVENT = createEvent({
   replyPageMessage: 'Hello',
   version: 2,
 });
-const INVITE = { ...createInvite({ guests: [ANNA], version: 2 }), replacesToken: generateToken() };
+const INVITE = createInvite({ guests: [ANNA], version: 2 });
+const PUBLISHED_TOKEN = generateToken();
+const UNUSED_TOKEN = generateToken();
+const NEW_INVITE = createInvite({ guests: [ANNA] });
+const REPLACEMENT = { ...INVITE, replacesToken: PUBLISHED_TOKEN };
 const FORM = encodeReplyForm({
   ...ATTENDING_REPLY,
   attendees: [
@@ -47,6 +47,7 @@ const FORM = encodeReplyForm({
 interface Route {
   method: string;
   path: string;
+  validQuery?: string;
   validBody?: string;
 }
 
@@ -58,6 +59,8 @@ const ROUTES_WITH_BODY = [
   { method: 'POST', path: '/events', ...describeJsonBody(EVENT) },
   { method: 'PUT', path: '/events/:id', ...describeJsonBody(EVENT) },
   { method: 'PUT', path: '/invites/:token', ...describeJsonBody(INVITE) },
+  { method: 'PUT', path: '/invites/:newToken', ...describeJsonBody(NEW_INVITE) },
+  { method: 'PUT', path: '/invites/:replacementToken', ...describeJsonBody(REPLACEMENT) },
   { method: 'POST', path: '/events/:id/ack', ...describeJsonBody({ cursor: 1 }) },
   { method: 'POST', path: '/r/:token', validBody: FORM, badBodies: createBadForms(FORM) },
 ];
@@ -68,7 +71,7 @@ const ROUTES: Route[] = [
   { method: 'GET', path: '/events/:id' },
   { method: 'DELETE', path: '/events/:id' },
   { method: 'DELETE', path: '/invites/:token' },
-  { method: 'GET', path: '/events/:id/replies' },
+  { method: 'GET', path: '/events/:id/replies', validQuery: 'since=0' },
   { method: 'GET', path: '/r/:token' },
   { method: 'GET', path: '/r/:token/privacy' },
   { method: 'GET', path: '/r/:token/calendar.ics' },
@@ -89,34 +92,36 @@ const queryArbitrary = fc
   })
   .map((parameters) => parameters.map((parameter) => parameter.join('=')).join('&'));
 
-async function sendMutatedRequest(
-  route: Route,
-  mutation: Mutation,
-  client: EventClient,
-  token: string,
-) {
+/** Leaves one event with one invite in the database, and returns the event's client. */
+async function resetDatabase() {
+  await server.database.query('DELETE FROM events');
+  const eventClient = await registerEvent(server);
+  const { status } = await eventClient.putInvite(PUBLISHED_TOKEN, { ...INVITE, version: 1 });
+  expect(status).toBe(200);
+  return eventClient;
+}
+
+let client = await resetDatabase();
+
+/** Resets the database after a write, so that every request meets the same state. */
+async function sendMutatedRequest(route: Route, mutation: Mutation) {
   const path = route.path
     .replace(':id', mutation.pathParameter ?? client.eventId)
-    .replace(':token', mutation.pathParameter ?? token);
+    .replace(':token', mutation.pathParameter ?? PUBLISHED_TOKEN)
+    .replace(/:newToken|:replacementToken/, mutation.pathParameter ?? UNUSED_TOKEN);
   const validHeaders = route.path.startsWith('/r/')
     ? FORM_HEADERS
     : { 'Content-Type': 'application/json', Authorization: `Bearer ${client.adminSecret}` };
 
-  const response = await fetch(`${server.url}${path}?${mutation.query ?? ''}`, {
+  const response = await fetch(`${server.url}${path}?${mutation.query ?? route.validQuery ?? ''}`, {
     method: route.method,
     headers: { ...validHeaders, ...mutation.headers },
     body: mutation.body ?? route.validBody,
     redirect: 'manual',
   });
   await response.arrayBuffer();
+  if (route.method !== 'GET' && response.status < 400) client = await resetDatabase();
   return response.status;
-}
-
-/** Lets the next body that passes validation reach a database write too. */
-async function resetVersions() {
-  await server.database.query(
-    'UPDATE events SET version = 1 WHERE version > 1; UPDATE invites SET version = 1 WHERE version > 1',
-  );
 }
 
 async function assertNoServerError(
@@ -124,16 +129,8 @@ async function assertNoServerError(
   arbitrary: fc.Arbitrary<Mutation>,
   edgeCases: Mutation[],
 ) {
-  const client = await registerEvent(server);
-  const { token } = await publishInvite(client, {
-    householdId: INVITE.householdId,
-    guests: [ANNA],
-  });
-
   const property = fc.asyncProperty(arbitrary, async (mutation) => {
-    const status = await sendMutatedRequest(route, mutation, client, token);
-    expect(status).toBeLessThan(500);
-    if (route.method === 'PUT' && status === 200) await resetVersions();
+    expect(await sendMutatedRequest(route, mutation)).toBeLessThan(500);
   });
   await fc.assert(property, {
     seed: SEED,
@@ -141,6 +138,10 @@ async function assertNoServerError(
     numRuns: edgeCases.length + RANDOM_CASE_COUNT,
   });
 }
+
+test.each(ROUTES)('$method $path accepts the unchanged request', async (route) => {
+  expect(await sendMutatedRequest(route, {})).toBeOneOf([200, 201, 204, 303]);
+});
 
 test.each(ROUTES)('$method $path gives no 5xx for a generated URL or header', async (route) => {
   const arbitrary = fc.oneof(

@@ -20,7 +20,7 @@ export async function startServerProcess(
 ) {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
-    env: { HOST: '127.0.0.1', PORT: '0', ...RAISED_RATE_LIMITS, ...environment },
+    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...RAISED_RATE_LIMITS, ...environment },
   });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
   /** The lines of stdout and stderr. */
