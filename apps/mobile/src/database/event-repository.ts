@@ -54,6 +54,9 @@ export function updateEventPreferences(
   preferences: Partial<EventPreferences>,
 ): Promise<void> {
   return database.writeBatch((batch) => {
-    batch.saveRow(database.events, { ...requireEvent(database), ...preferences });
+    const event = requireEvent(database);
+    const editsTemplate = 'invitationTemplate' in preferences || 'reminderTemplate' in preferences;
+    const templateVersion = event.templateVersion + (editsTemplate ? 1 : 0);
+    batch.saveRow(database.events, { ...event, ...preferences, templateVersion });
   });
 }

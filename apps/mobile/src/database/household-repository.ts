@@ -81,7 +81,7 @@ export function deleteHousehold(database: AppDatabase, householdId: string): Pro
     for (const replacement of database.pendingReplacements.getRows().values()) {
       if (replacement.householdId !== householdId) continue;
       batch.deleteRow(database.pendingReplacements, replacement.id);
-      batch.saveRow(database.pendingRevocations, replacement);
+      batch.saveRow(database.pendingRevocations, { id: replacement.id, householdId });
     }
     return { kind: 'saved' };
   });

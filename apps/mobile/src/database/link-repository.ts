@@ -1,11 +1,12 @@
 import { getRemainingLinkCount } from '../domain/free-limit';
 import { countLinks } from '../domain/household-link';
 import { generateLinkToken } from '../domain/identifiers';
+import { getNextVersion } from '../domain/synced-record';
 import type { GetRandomBytes } from '../services/random';
 import { isUnlocked } from './entitlement-repository';
 import { findHouseholds } from './household-repository';
 import type { AppDatabase } from './open-database';
-import type { PendingLinkChange } from './sync-records';
+import type { PendingReplacement } from './sync-records';
 
 /**
  * Queues the invites of `householdIds`, all or none: assigns missing tokens and clears rejections.
@@ -40,7 +41,8 @@ export function queueReplacement(
   database: AppDatabase,
   householdId: string,
   getRandomBytes: GetRandomBytes,
-): Promise<PendingLinkChange | null> {
+  now: number,
+): Promise<PendingReplacement | null> {
   return database.writeBatch((batch) => {
     const household = database.households.getRows().get(householdId);
     if (household === undefined) return null;
@@ -49,9 +51,15 @@ export function queueReplacement(
     const queuedReplacement = [...database.pendingReplacements.getRows().values()].find(
       (replacement) => replacement.householdId === householdId,
     );
-    const replacement = queuedReplacement ?? { id: generateLinkToken(getRandomBytes), householdId };
+    const replacement = queuedReplacement ?? {
+      id: generateLinkToken(getRandomBytes),
+      householdId,
+      isReplay: false,
+    };
     batch.saveRow(database.pendingReplacements, replacement);
-    batch.saveRow(database.households, { ...household, linkPublished: false });
+    // A lower version on the server later shows that the server has lost this replacement.
+    const version = getNextVersion(household.version, now);
+    batch.saveRow(database.households, { ...household, version, linkPublished: false });
     return replacement;
   });
 }

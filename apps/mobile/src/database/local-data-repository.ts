@@ -4,7 +4,7 @@ import type { Household } from '../domain/household';
 import type { Batch } from './batch';
 import { findEvent } from './event-repository';
 import type { AppDatabase } from './open-database';
-import type { PendingLinkChange, SyncProgress } from './sync-records';
+import type { PendingLinkChange, PendingReplacement, SyncProgress } from './sync-records';
 import type { Table } from './table';
 import type { Identified } from './table-definition';
 
@@ -14,7 +14,7 @@ export interface LocalData {
   progress: SyncProgress;
   households: ReadonlyMap<string, Household>;
   pendingRevocations: readonly PendingLinkChange[];
-  pendingReplacements: readonly PendingLinkChange[];
+  pendingReplacements: readonly PendingReplacement[];
 }
 
 interface TableChanges<Row> {
@@ -28,7 +28,7 @@ export interface LocalChanges {
   progress?: Partial<SyncProgress>;
   households?: TableChanges<Household>;
   pendingRevocations?: TableChanges<PendingLinkChange>;
-  pendingReplacements?: TableChanges<PendingLinkChange>;
+  pendingReplacements?: TableChanges<PendingReplacement>;
 }
 
 /** Returns null if no event exists. */

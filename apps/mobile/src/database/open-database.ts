@@ -15,7 +15,7 @@ import {
   TABLE_DEFINITIONS,
   type Entitlement,
 } from './schema';
-import type { PendingLinkChange, SyncProgress } from './sync-records';
+import type { PendingLinkChange, PendingReplacement, SyncProgress } from './sync-records';
 import { loadTable, type Table } from './table';
 
 /** Only repositories use its members. Other code passes it to them. */
@@ -24,7 +24,7 @@ export interface AppDatabase {
   households: Table<Household>;
   syncProgress: Table<SyncProgress>;
   pendingRevocations: Table<PendingLinkChange>;
-  pendingReplacements: Table<PendingLinkChange>;
+  pendingReplacements: Table<PendingReplacement>;
   entitlements: Table<Entitlement>;
   writeBatch<Result>(collectChanges: (batch: Batch) => Result): Promise<Result>;
 }

@@ -2,7 +2,7 @@ import { appSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { WeddingEvent } from '../domain/event';
 import type { Household } from '../domain/household';
-import type { PendingLinkChange, SyncProgress } from './sync-records';
+import type { PendingLinkChange, PendingReplacement, SyncProgress } from './sync-records';
 import { createTableSchema, type TableDefinition } from './table-definition';
 
 export interface Entitlement {
@@ -34,6 +34,7 @@ export const EVENTS: TableDefinition<WeddingEvent> = {
     isRestorePending: { name: 'is_restore_pending', type: 'boolean' },
     invitationTemplate: { name: 'invitation_template', type: 'string', isOptional: true },
     reminderTemplate: { name: 'reminder_template', type: 'string', isOptional: true },
+    templateVersion: { name: 'template_version', type: 'number' },
     hasSeenDeviceLossWarning: { name: 'has_seen_device_loss_warning', type: 'boolean' },
     lastBackupAt: { name: 'last_backup_at', type: 'number', isOptional: true },
     createdAt: { name: 'created_at', type: 'number' },
@@ -50,6 +51,7 @@ export const HOUSEHOLDS: TableDefinition<Household> = {
     linkToken: { name: 'link_token', type: 'string', isOptional: true },
     linkPublished: { name: 'link_published', type: 'boolean' },
     linkSharedAt: { name: 'link_shared_at', type: 'number', isOptional: true },
+    isLinkNewerThanBackup: { name: 'is_link_newer_than_backup', type: 'boolean' },
     lastReminderAt: { name: 'last_reminder_at', type: 'number', isOptional: true },
     guestReply: { name: 'guest_reply', type: 'json' },
     enteredReply: { name: 'entered_reply', type: 'json' },
@@ -72,9 +74,12 @@ export const PENDING_REVOCATIONS: TableDefinition<PendingLinkChange> = {
   columns: { householdId: { name: 'household_id', type: 'string' } },
 };
 
-export const PENDING_REPLACEMENTS: TableDefinition<PendingLinkChange> = {
+export const PENDING_REPLACEMENTS: TableDefinition<PendingReplacement> = {
   name: 'pending_replacements',
-  columns: { householdId: { name: 'household_id', type: 'string' } },
+  columns: {
+    householdId: { name: 'household_id', type: 'string' },
+    isReplay: { name: 'is_replay', type: 'boolean' },
+  },
 };
 
 export const ENTITLEMENTS: TableDefinition<Entitlement> = {

@@ -15,3 +15,8 @@ export interface PendingLinkChange {
   id: string;
   householdId: string;
 }
+
+export interface PendingReplacement extends PendingLinkChange {
+  /** True if the server accepted the new token once and lost it, so guests may have its link. */
+  isReplay: boolean;
+}

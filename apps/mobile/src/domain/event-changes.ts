@@ -36,6 +36,7 @@ export function buildNewEvent(id: string, details: EventDetails, now: number): W
     isRestorePending: false,
     invitationTemplate: null,
     reminderTemplate: null,
+    templateVersion: 0,
     hasSeenDeviceLossWarning: false,
     lastBackupAt: null,
     createdAt: now,

@@ -26,6 +26,8 @@ export interface WeddingEvent extends EventDetails, EventPreferences, SyncedReco
   deleteAfter: CalendarDate;
   /** True from a restore until the server has answered. Published data is read-only meanwhile. */
   isRestorePending: boolean;
+  /** The number of edits to `invitationTemplate` and `reminderTemplate`. */
+  templateVersion: number;
   /** Epoch milliseconds. */
   createdAt: number;
 }

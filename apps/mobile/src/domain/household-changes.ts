@@ -29,6 +29,7 @@ export function buildNewHousehold(id: string, details: HouseholdDetails, now: nu
     linkToken: null,
     linkPublished: false,
     linkSharedAt: null,
+    isLinkNewerThanBackup: false,
     lastReminderAt: null,
     createdAt: now,
     guestReply: null,

@@ -11,8 +11,9 @@ export function describeAttendance(household: Household, reply: ReplyContent): s
   return `${attendeeCount} of ${household.guests.length} attending`;
 }
 
-export function describeLinkState({ linkSharedAt }: Household): string {
-  return linkSharedAt === null ? 'Link not shared yet' : `Link shared ${formatDay(linkSharedAt)}`;
+export function describeLinkState({ linkSharedAt, isLinkNewerThanBackup }: Household): string {
+  if (linkSharedAt !== null) return `Link shared ${formatDay(linkSharedAt)}`;
+  return isLinkNewerThanBackup ? 'Link created after your backup' : 'Link not shared yet';
 }
 
 /** Returns the line under a household's label in the guest list. */

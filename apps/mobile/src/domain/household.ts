@@ -36,6 +36,8 @@ export interface Household extends HouseholdDetails, SyncedRecord {
   /** True while the server is known to serve `linkToken`. */
   linkPublished: boolean;
   linkSharedAt: number | null;
+  /** True if a restore took `linkToken` from the server, which does not know if it was shared. */
+  isLinkNewerThanBackup: boolean;
   lastReminderAt: number | null;
   createdAt: number;
   guestReply: GuestReply | null;

@@ -1,9 +1,13 @@
 import { getHouseholdStatus, type Household } from './household';
 
+function mayHaveReceivedLink(household: Household): boolean {
+  return household.linkSharedAt !== null || household.isLinkNewerThanBackup;
+}
+
 /** A household that has already replied, for example by telephone, needs no invitation. */
 export function getInvitationRecipients(households: readonly Household[]): Household[] {
   return households.filter(
-    (household) => household.linkSharedAt === null && getHouseholdStatus(household) === 'awaiting',
+    (household) => !mayHaveReceivedLink(household) && getHouseholdStatus(household) === 'awaiting',
   );
 }
 

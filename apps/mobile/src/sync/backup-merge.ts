@@ -33,14 +33,17 @@ export function mergeBackup(localData: LocalData, backup: Backup): LocalChanges 
     return !wasDeleted && backupHousehold.createdAt > databaseTime;
   });
   const newerEvent = backup.event.version > event.version ? backup.event : event;
+  const { invitationTemplate, reminderTemplate, templateVersion } =
+    backup.event.templateVersion > event.templateVersion ? backup.event : event;
 
   return {
     event: {
       ...applyEventDetails(event, newerEvent, [...households.values()], backup.createdAt),
       ...restoreFields,
       version: newerEvent.version,
-      invitationTemplate: event.invitationTemplate ?? backup.event.invitationTemplate,
-      reminderTemplate: event.reminderTemplate ?? backup.event.reminderTemplate,
+      invitationTemplate,
+      reminderTemplate,
+      templateVersion,
     },
     households: { saved },
     // The cursor does not describe the replies of the households that `backup` supplied.

@@ -87,7 +87,12 @@ async function sendReplacement(
   const runContext = await scheduler.createRunContext(requireLocalData(database).event.id);
   if (runContext === null) return { kind: 'unavailable' };
 
-  const replacement = await queueReplacement(database, householdId, services.getRandomBytes);
+  const replacement = await queueReplacement(
+    database,
+    householdId,
+    services.getRandomBytes,
+    services.clock.getTime(),
+  );
   if (replacement === null) return HOUSEHOLD_DELETED;
 
   try {

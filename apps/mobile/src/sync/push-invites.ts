@@ -1,6 +1,6 @@
 import type { Invite } from '@rsvp/contract';
 import { requireLocalData, updateLocalData } from '../database/local-data-repository';
-import type { PendingLinkChange } from '../database/sync-records';
+import type { PendingReplacement } from '../database/sync-records';
 import type { Household } from '../domain/household';
 import { pickHouseholdDetails } from '../domain/household-changes';
 import { hasUnsyncedChanges } from '../domain/synced-record';
@@ -72,7 +72,7 @@ export function pushRevocations(context: RunContext): Promise<void> {
  */
 export async function pushReplacement(
   context: RunContext,
-  { id: newToken, householdId }: PendingLinkChange,
+  { id: newToken, householdId, isReplay }: PendingReplacement,
 ): Promise<ApiResult<Invite> | null> {
   const { database, api } = context;
   const sentHousehold = requireLocalData(database).households.get(householdId);
@@ -88,7 +88,8 @@ export async function pushReplacement(
     if (household === undefined || result.kind === 'rejected') return { pendingReplacements };
 
     const published = applyInviteResult(household, sentHousehold.version, result);
-    const saved = [{ ...published, linkToken: newToken, linkSharedAt: null }];
+    const shareState = isReplay ? {} : { linkSharedAt: null, isLinkNewerThanBackup: false };
+    const saved = [{ ...published, ...shareState, linkToken: newToken }];
     return { pendingReplacements, households: { saved } };
   });
   return result;

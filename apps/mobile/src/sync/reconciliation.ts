@@ -1,5 +1,6 @@
 import type { ActiveInvite, EventSnapshot, VersionedEvent } from '@rsvp/contract';
 import type { LocalChanges, LocalData } from '../database/local-data-repository';
+import type { PendingReplacement } from '../database/sync-records';
 import type { WeddingEvent } from '../domain/event';
 import type { Household } from '../domain/household';
 import { buildNewHousehold } from '../domain/household-changes';
@@ -24,20 +25,47 @@ function reconcileEvent(
 }
 
 function reconcileInvite(household: Household, invite: ActiveInvite): Household {
-  const winner =
+  const newerHousehold =
     household.version > invite.version
       ? { ...household, syncedVersion: invite.version }
       : adoptServerInvite(household, invite);
   const localRevision = household.guestReply?.serverRevision ?? 0;
   const wasNewerReplyDeleted = !invite.hasReply && invite.serverRevision > localRevision;
   return {
-    ...winner,
+    ...newerHousehold,
     rejectionCode: null,
     linkToken: invite.token,
     linkPublished: true,
-    linkSharedAt: invite.token === household.linkToken ? household.linkSharedAt : null,
     isLatestReplyUnavailable: household.isLatestReplyUnavailable || wasNewerReplyDeleted,
   };
+}
+
+/** The share state describes `linkToken`, so it is reset if the server has another token. */
+function reconcileShareState(
+  household: Household,
+  invite: ActiveInvite,
+  isRestorePending: boolean,
+): Household {
+  if (invite.token === household.linkToken) return household;
+  return { ...household, linkSharedAt: null, isLinkNewerThanBackup: isRestorePending };
+}
+
+/** Returns the replacements that the server accepted and then lost in a restore of its database. */
+function findLostReplacements(
+  { event, households, pendingReplacements }: LocalData,
+  { invites, revokedTokens }: EventSnapshot,
+): PendingReplacement[] {
+  // A backup can hold a token that the server never accepted, and must not revoke a link.
+  if (event.isRestorePending) return [];
+
+  return invites.flatMap(({ householdId, token, version }) => {
+    const household = households.get(householdId);
+    if (!household?.linkToken || household.linkToken === token) return [];
+    const isLost =
+      household.syncedVersion > version && !revokedTokens.includes(household.linkToken);
+    const isSuperseded = pendingReplacements.some((queued) => queued.householdId === householdId);
+    return isLost && !isSuperseded ? { id: household.linkToken, householdId, isReplay: true } : [];
+  });
 }
 
 /** Returns the changes that make `localData` agree with `snapshot`, or queue what it lacks. */
@@ -46,19 +74,25 @@ export function reconcileSnapshot(
   snapshot: EventSnapshot,
   now: number,
 ): LocalChanges {
-  const { households, pendingRevocations, pendingReplacements } = localData;
+  const { event, households, pendingRevocations } = localData;
+  const lostReplacements = findLostReplacements(localData, snapshot);
+  const pendingReplacements = [...localData.pendingReplacements, ...lostReplacements];
   const invites = new Map(snapshot.invites.map((invite) => [invite.householdId, invite]));
   const revokedTokens = new Set(snapshot.revokedTokens);
-  const newTokens = new Map(pendingReplacements.map(({ id, householdId }) => [householdId, id]));
+  const replacements = new Map(pendingReplacements.map((queued) => [queued.householdId, queued]));
   const savedHouseholds: Household[] = [];
   const revokedHouseholdIds: string[] = [];
 
   for (const household of households.values()) {
     const invite = invites.get(household.id);
     if (invite !== undefined) {
+      const replacement = replacements.get(household.id);
+      const localHousehold = replacement?.isReplay
+        ? household
+        : reconcileShareState(household, invite, event.isRestorePending);
       // The request of a queued replacement can still arrive and revoke the active token.
-      const linkPublished = (newTokens.get(household.id) ?? invite.token) === invite.token;
-      savedHouseholds.push({ ...reconcileInvite(household, invite), linkPublished });
+      const linkPublished = replacement === undefined || replacement.id === invite.token;
+      savedHouseholds.push({ ...reconcileInvite(localHousehold, invite), linkPublished });
     } else if (household.linkToken !== null && revokedTokens.has(household.linkToken)) {
       revokedHouseholdIds.push(household.id);
     } else {
@@ -72,8 +106,14 @@ export function reconcileSnapshot(
   const createdHouseholds = unmatchedInvites
     .filter((invite) => !deletedHouseholdIds.has(invite.householdId))
     .map((invite) => {
-      const household = buildNewHousehold(invite.householdId, invite, now);
-      return reconcileInvite(adoptServerInvite(household, invite), invite);
+      const household = adoptServerInvite(
+        buildNewHousehold(invite.householdId, invite, now),
+        invite,
+      );
+      return reconcileInvite(
+        reconcileShareState(household, invite, event.isRestorePending),
+        invite,
+      );
     });
   // The couple deleted these households. The server may have another token than the queued one.
   const revocations = unmatchedInvites
@@ -97,6 +137,9 @@ export function reconcileSnapshot(
       deletedIds: revokedHouseholdIds,
     },
     pendingRevocations: { saved: revocations },
-    pendingReplacements: { deletedIds: finishedReplacements.map(({ id }) => id) },
+    pendingReplacements: {
+      saved: lostReplacements,
+      deletedIds: finishedReplacements.map(({ id }) => id),
+    },
   };
 }

@@ -1,6 +1,7 @@
 import type { Reply } from '@rsvp/contract';
 import {
   getEffectiveReply,
+  type EnteredReply,
   type GuestReply,
   type Household,
   type PreviousAnswer,
@@ -20,6 +21,17 @@ function getPreviousAnswer(household: Household, reply: Reply): PreviousAnswer |
   return { attendeeCount, wasEnteredByCouple: false };
 }
 
+function supersedeEnteredReply({ enteredReply, guestReply }: Household): EnteredReply | null {
+  if (enteredReply === null || enteredReply.isSuperseded) return enteredReply;
+
+  // The reply editor prefills the guest's dietary text. Only lines that the couple wrote are kept.
+  const guestLines = guestReply?.dietary.split('\n') ?? [];
+  const enteredLines = enteredReply.dietary
+    .split('\n')
+    .filter((line) => !guestLines.includes(line));
+  return { ...enteredReply, dietary: enteredLines.join('\n').trim(), isSuperseded: true };
+}
+
 /** Returns `household` with `reply`, unless it already has that reply or a later one. */
 export function mergeGuestReply(household: Household, reply: Reply): Household {
   const storedReply = household.guestReply;
@@ -37,7 +49,7 @@ export function mergeGuestReply(household: Household, reply: Reply): Household {
   return {
     ...household,
     guestReply,
-    enteredReply: household.enteredReply && { ...household.enteredReply, isSuperseded: true },
+    enteredReply: supersedeEnteredReply(household),
     isLatestReplyUnavailable: false,
   };
 }

@@ -61,15 +61,19 @@ export function createSyncScheduler(database: AppDatabase, services: SyncService
     return { database, api, clock, reconciliation };
   }
 
-  /** Calls `runSteps` if there is an event to sync. Resolves to the failure that prevents it. */
-  async function runWithContext(
-    runSteps: (context: RunContext) => Promise<void>,
-  ): Promise<SyncFailure | null> {
+  async function detectMissingSecret(): Promise<'secretMissing' | null> {
+    const event = findLocalData(database)?.event;
+    if (event?.serverState !== 'active') return null;
+    return (await getEventSecrets(secretStore, event.id)) === null ? 'secretMissing' : null;
+  }
+
+  /** Runs a sync if there is an active event. Resolves to the failure that prevents it. */
+  async function syncActiveEvent(): Promise<'secretMissing' | null> {
     const event = findLocalData(database)?.event;
     if (event?.serverState !== 'active') return null;
     const context = await createRunContext(event.id);
     if (context === null) return 'secretMissing';
-    await runSteps(context);
+    await runSync(context);
     return null;
   }
 
@@ -80,6 +84,10 @@ export function createSyncScheduler(database: AppDatabase, services: SyncService
     const retryAfterMs = isTransient ? error.retryAfterMs : 0;
     const delayMs = getRetryDelayMs(failureCount, retryAfterMs, getRandomBytes);
     cancelRetry = clock.startTimer(delayMs, () => void requestSync());
+
+    // A request that was suspended in the background can time out on resume, which also queues a
+    // run. That run decides the status: a second consecutive failure is always reported.
+    if (isTransient && failureCount === 1 && queuedRun !== null) return;
     failures.next(isTransient ? error.failure : 'unexpected');
   }
 
@@ -88,7 +96,7 @@ export function createSyncScheduler(database: AppDatabase, services: SyncService
     if (isStopped) return;
     cancelRetry?.();
     try {
-      failures.next(await runWithContext(runSync));
+      failures.next(await syncActiveEvent());
       failureCount = 0;
     } catch (error) {
       if (!isStopped) handleRunError(error);
@@ -115,7 +123,7 @@ export function createSyncScheduler(database: AppDatabase, services: SyncService
 
   // The first status needs the secret store, but no request.
   void runExclusively(async () => {
-    failures.next(await runWithContext(async () => {}).catch(() => 'unexpected' as const));
+    failures.next(await detectMissingSecret().catch(() => 'unexpected' as const));
   });
 
   return {

@@ -77,7 +77,11 @@ test('a preference changes without queueing the event', async () => {
 
   await updateEventPreferences(database, { reminderTemplate: 'Please reply' });
 
-  expect(await getEvent(database)).toEqual({ ...event, reminderTemplate: 'Please reply' });
+  expect(await getEvent(database)).toEqual({
+    ...event,
+    reminderTemplate: 'Please reply',
+    templateVersion: 1,
+  });
 });
 
 test('observeEvent does not emit for a write that changes nothing', async () => {

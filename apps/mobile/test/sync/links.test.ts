@@ -177,7 +177,9 @@ describe('replaceLink', () => {
     await phone.runSync();
 
     expect(result).toEqual({ kind: 'rejected', code: 'token_limit_exceeded' });
-    expect(await phone.getHouseholds()).toEqual([household]);
+    expect(await phone.getHouseholds()).toEqual([
+      { ...household, version: household.version + 1, syncedVersion: household.version + 1 },
+    ]);
   });
 
   test.for([

@@ -68,6 +68,21 @@ test('entered dietary text outlives a guest reply', async ({ phone, household, r
   expect(getDietaryText(await receiveReply(ATTENDING_FORM))).toBe('nut allergy\ncoeliac');
 });
 
+test.for([
+  ['unchanged', 'nut allergy', ''],
+  ['with a line of their own', 'nut allergy\ncoeliac', 'coeliac'],
+])(
+  'a guest can withdraw dietary text that the couple saved %s',
+  async ([, dietary, expectedText], { phone, receiveReply }) => {
+    const { id } = await receiveReply(ATTENDING_FORM);
+    await saveEnteredReply(phone.database, id, buildEnteredReply({ dietary }), START_TIME);
+
+    const household = await receiveReply({ ...ATTENDING_FORM, dietary: '' });
+
+    expect(getDietaryText(household)).toBe(expectedText);
+  },
+);
+
 test('an entered reply is not sent to the server', async ({ phone, household }) => {
   await saveEnteredReply(phone.database, household.id, buildEnteredReply(), START_TIME);
 

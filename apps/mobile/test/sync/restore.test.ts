@@ -12,13 +12,9 @@ import {
   getPageStatus,
   replyAsGuest,
   START_TIME,
-  test as syncTest,
+  test,
 } from './support/sync-test';
 import { EVENT_DETAILS } from './support/test-phone';
-
-const test = syncTest.extend({
-  newPhone: async ({ createPhone }, provideFixture) => provideFixture(await createPhone()),
-});
 
 /** Returns what the totals, the seating export and the links derive from, by household id. */
 async function summarizeHouseholds(phone) {
@@ -188,6 +184,36 @@ describe('on a phone that has its database without the secret', () => {
     await newPhone.restoreBackup(await phone.createBackup());
 
     expect(await summarizeHouseholds(newPhone)).toEqual(await summarizeHouseholds(phone));
+  });
+
+  test.for([
+    ['an edited', 'Second text'],
+    ['a reset', null],
+  ])(
+    'a later backup supplies %s message text',
+    async ([, invitationTemplate], { phone, newPhone, clock }) => {
+      await updateEventPreferences(phone.database, { invitationTemplate: 'First text' });
+      await newPhone.restoreBackup(await phone.createBackup());
+      newPhone.secretStore.secrets.clear();
+      clock.advanceTime(DAY_MS);
+      await updateEventPreferences(phone.database, { invitationTemplate });
+
+      await newPhone.restoreBackup(await phone.createBackup());
+
+      expect(await newPhone.getEvent()).toMatchObject({ invitationTemplate });
+    },
+  );
+
+  test('a message text edited since the backup stays', async ({ phone, clock }) => {
+    await updateEventPreferences(phone.database, { invitationTemplate: 'First text' });
+    clock.advanceTime(1000);
+    const backup = await phone.createBackup();
+    phone.secretStore.secrets.clear();
+    await updateEventPreferences(phone.database, { invitationTemplate: 'Second text' });
+
+    await phone.restoreBackup(backup);
+
+    expect(await phone.getEvent()).toMatchObject({ invitationTemplate: 'Second text' });
   });
 
   test("another event's backup is refused", async ({ phone, newPhone }) => {

@@ -1,6 +1,7 @@
 import { expect, onTestFinished, vi } from 'vitest';
 import { REQUEST_TIMEOUT_MS } from '../../src/sync/http-transport';
 import { getRetryDelayMs } from '../../src/sync/retry-delay';
+import { collectEmissions } from '../database/test-database';
 import { getServerSnapshot, START_TIME, test } from './support/sync-test';
 import { dropRequest, respondWithError, runBeforeResponse } from './support/test-network';
 
@@ -122,6 +123,32 @@ test('requests during a run share one further run', async ({ phone }) => {
   await phone.runSync();
 
   expect(await Promise.all(laterRuns)).toEqual([[POLL], [POLL]]);
+});
+
+test('a first timeout is not reported while a run is queued', async ({ phone, clock }) => {
+  const statuses = collectEmissions(phone.engine.observeStatus());
+  const resumeApp = () => {
+    void phone.runSync();
+    clock.advanceTime(REQUEST_TIMEOUT_MS);
+  };
+  phone.network.interceptOnce(POLL, stallRequest(resumeApp));
+
+  await phone.runSync();
+  await phone.runSync();
+
+  expect(new Set(statuses.map(({ failure }) => failure))).toEqual(new Set([null]));
+});
+
+test('replaceLink detects an outage while runs are queued', async ({ phone, household }) => {
+  const queueRunAndFail = () => {
+    void phone.runSync();
+    return dropRequest();
+  };
+  phone.network.disconnect();
+  phone.network.interceptOnce(POLL, queueRunAndFail);
+  phone.network.interceptOnce(POLL, queueRunAndFail);
+
+  expect(await phone.engine.replaceLink(household.id)).toEqual({ kind: 'offline' });
 });
 
 test('stop ends a stalled run without leaving a timer', async ({ phone, clock }) => {

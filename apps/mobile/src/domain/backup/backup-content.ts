@@ -36,6 +36,7 @@ const eventSchema = z.object({
   deleteAfter: calendarDateSchema,
   invitationTemplate: z.string().nullable(),
   reminderTemplate: z.string().nullable(),
+  templateVersion: counterSchema,
   createdAt: timestampSchema,
 });
 
@@ -63,6 +64,7 @@ const householdSchema = z.object({
   maxParty: counterSchema,
   linkToken: tokenSchema.nullable(),
   linkSharedAt: timestampSchema.nullable(),
+  isLinkNewerThanBackup: z.boolean(),
   lastReminderAt: timestampSchema.nullable(),
   guestReply: guestReplySchema.nullable(),
   enteredReply: enteredReplySchema.nullable(),

@@ -30,6 +30,7 @@ export const SAMPLE_BACKUP: Backup = {
     replyByDate: '2025-08-01',
     replyPageMessage: 'Dress code:\ngarden party',
     invitationTemplate: 'Join us!',
+    templateVersion: 1,
     isRestorePending: true,
     lastBackupAt: CREATED_AT,
   }),
@@ -40,6 +41,7 @@ export const SAMPLE_BACKUP: Backup = {
       syncedVersion: 1,
       linkToken: 'a'.repeat(32),
       linkSharedAt: CREATED_AT - 2000,
+      isLinkNewerThanBackup: true,
       lastReminderAt: CREATED_AT - 1000,
       guestReply: buildGuestReply({
         attendees: ATTENDEES,

@@ -6,7 +6,7 @@ import { addHousehold } from './actions';
 import { commandSequenceArbitrary, runCommand } from './commands';
 import { createSimulation, getEditNumber, readServerState, type Simulation } from './simulation';
 
-const SEQUENCE_COUNT = Number(process.env.SYNC_MODEL_SEQUENCES ?? 15);
+const SEQUENCE_COUNT = Number(process.env.SYNC_MODEL_SEQUENCES ?? 50);
 const SEED = Number(process.env.SYNC_MODEL_SEED ?? 1);
 const TIMEOUT_PER_SEQUENCE_MS = 20_000;
 

@@ -53,6 +53,8 @@ export const test = baseTest.extend({
     await phone.runSync();
     await provideFixture(phone);
   },
+  /** Has no event. */
+  newPhone: async ({ createPhone }, provideFixture) => provideFixture(await createPhone()),
   /** A published household of `phone`. */
   household: async ({ phone }, provideFixture) => {
     await provideFixture(await phone.addPublishedHousehold());
