@@ -19,15 +19,15 @@ export function createPreview(sheet: Sheet, layout: Layout): ImportPreview {
   const nonGuestRows = titleRows.map((row) => skipRow(row, headerRow ? 'aboveHeader' : 'heading'));
   const guestRows: SheetRow[] = [];
   for (const row of sheet.rows.slice(titleRows.length + (headerRow ? 1 : 0))) {
-    const reason = getNonGuestReason(row, headerRow);
+    const reason = getNonGuestReason(sheet, row, headerRow);
     if (reason === null) guestRows.push(row);
     else nonGuestRows.push(skipRow(row, reason));
   }
 
   const exportedRows = readExportedRows(guestRows, headerRow);
   const entries = readEntries(exportedRows.otherRows, layout.roles, headerRow);
-  const likelierRule = detectEmptyHouseholdRule(entries);
-  const emptyHouseholdRule = likelierRule && (layout.emptyHouseholdRule ?? likelierRule);
+  const detectedRule = detectEmptyHouseholdRule(entries);
+  const emptyHouseholdRule = detectedRule && (layout.emptyHouseholdRule ?? detectedRule);
   const results = [
     ...exportedRows.results,
     ...groupEntries(entries, emptyHouseholdRule).map(createHousehold),

@@ -22,10 +22,10 @@ const GUEST_SHEET_NAME = /guest|gäste|gasten|genodigden|invit(ee|é|ado|ati\b)|
 function scoreSheet(sheet: Sheet, { roles }: Layout): number {
   const roleCount = new Set(roles.filter((role) => role !== 'ignored')).size;
   if (roleCount === 0) return 0;
-  const isNamedForGuests = GUEST_SHEET_NAME.test(sheet.name);
+  const hasGuestSheetName = GUEST_SHEET_NAME.test(sheet.name);
   const hasKnownHeadings = (findHeader(sheet.rows)?.score ?? 0) > 0;
   return (
-    (isNamedForGuests ? 4 : 0) +
+    (hasGuestSheetName ? 4 : 0) +
     (hasKnownHeadings ? 2 : 0) +
     Math.min(roleCount, 3) +
     Math.log10(sheet.rows.length)

@@ -67,6 +67,57 @@ test.each([
   expect(summarizeHouseholds(previewLines(lines))).toEqual(['Amy Poe | 3', 'Cal Orr | 1']);
 });
 
+test.each([
+  'No plus one',
+  'keine Begleitung',
+  'Sans conjoint',
+  'Sin acompañante',
+  'Senza accompagnatore',
+  'Geen partner',
+])('the partner "%s" adds no guest', (cell) => {
+  const preview = previewLines(['Name;Partner', `Amy Poe;${cell}`]);
+
+  expect(summarizeHouseholds(preview)).toEqual(['Amy Poe | 1']);
+});
+
+test.each(['Will you bring a plus one?', 'Are you bringing a +1?'])(
+  'the question "%s" counts an unnamed plus-one',
+  (heading) => {
+    const preview = previewLines([
+      `Name;${heading};Plus one name`,
+      'Amy Poe;Yes;Rob Tan',
+      'Cal Orr;Yes;',
+    ]);
+
+    expect(summarizeHouseholds(preview)).toEqual(['Amy Poe | Rob Tan | 2', 'Cal Orr | 2']);
+  },
+);
+
+test.each(['Faire-part n°', 'Groupe familial', 'Gruppo familiare', 'Familiengruppe'])(
+  'the column "%s" groups rows',
+  (heading) => {
+    const preview = previewLines([`Name;${heading}`, 'Amy Poe;1', 'Rob Tan;1', 'Cal Orr;2']);
+
+    expect(summarizeHouseholds(preview)).toEqual(['Amy Poe | Rob Tan | 2', 'Cal Orr | 1']);
+  },
+);
+
+test.each([
+  ['Invitation sent', '12/01/2027', '14/01/2027'],
+  ['Einladung', '12.01.', '14.01.'],
+  ['Faire-part envoyé', '2027-01-12', '2027-01-14'],
+  ['Faire-part', 'Envoyé', 'Remis'],
+])('the column "%s" with the value "%s" groups no rows', (heading, value, otherValue) => {
+  const preview = previewLines([
+    `Name;${heading}`,
+    `Amy Poe;${value}`,
+    `Rob Tan;${value}`,
+    `Cal Orr;${otherValue}`,
+  ]);
+
+  expect(summarizeHouseholds(preview)).toEqual(['Amy Poe | 1', 'Rob Tan | 1', 'Cal Orr | 1']);
+});
+
 test('two lists side by side are both imported', () => {
   const preview = previewLines(["Bride's side,Groom's side", 'Amy Poe,Cal Orr + 1', ',Gus Lam']);
 

@@ -8,6 +8,7 @@ function summarizeLine(line) {
 describe('a shared surname', () => {
   test.each([
     ['Anna & Ben Weber', 'Anna Weber | Ben Weber | 2'],
+    ['Jens u. Katrin Albers', 'Jens Albers | Katrin Albers | 2'],
     ['Daan en Fleur van der Wal', 'Daan van der Wal | Fleur van der Wal | 2'],
     ['Juan Carlos y Lola Vega Ríos', 'Juan Carlos Vega Ríos | Lola Vega Ríos | 2'],
     ['Rob & Mary Ann Tan', 'Rob Tan | Mary Ann Tan | 2'],
@@ -56,6 +57,16 @@ test.each([
   'Sum Li',
 ])('"%s" stays one name', (name) => {
   expect(summarizeLine(name)).toBe(`${name} | 1`);
+});
+
+test.each([
+  ['Tom Reid 🎉🎉', 'Tom Reid | 1'],
+  ['Tom Reid❤️ 👍🏽 🇮🇪', 'Tom Reid | 1'],
+  ['🌟 Tom Reid', 'Tom Reid | 1'],
+  ['Amy 👰 & Tom Reid', 'Amy Reid | Tom Reid | 2'],
+  ['The Reids x4 👨‍👩‍👧‍👦', 'The Reids | 4'],
+])('the emoji in "%s" are not part of a name', (line, expected) => {
+  expect(summarizeLine(line)).toBe(expected);
 });
 
 test('a column of "Surname, First name" cells is inverted throughout', () => {

@@ -45,6 +45,19 @@ test('a name that lost its bullet is not a heading', () => {
   expect(previewLines(['Amy Poe', '- Cal Orr', '- Ed Yu']).skippedRows).toEqual([]);
 });
 
+test.each(['Jane Wedding', 'Jane Wedding + 1', 'Rob & Sue Wedding', 'Eva Hochzeit (2)'])(
+  '"%s" below the first row is not a title',
+  (line) => {
+    expect(previewLines(['Amy Poe', line]).skippedRows).toEqual([]);
+  },
+);
+
+test('"Smith Wedding" on the first row is a title', () => {
+  const { skippedRows } = previewLines(['', 'Smith Wedding', 'Amy Poe']);
+
+  expect(skippedRows).toMatchObject([{ rowNumber: 2, reason: 'heading' }]);
+});
+
 describe('for generated lists', () => {
   const PARAMETERS = { seed: 5, numRuns: 300 };
   const HEADER = 'Name\tHousehold\tPlus one\tSeats';

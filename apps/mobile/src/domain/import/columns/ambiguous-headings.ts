@@ -1,4 +1,4 @@
-import { guessHeadingKind, type HeadingKind } from './classify-heading';
+import { classifyKnownWords, type HeadingKind } from './classify-heading';
 import { hasCounts, hasFlags, hasFullNames, type Column } from './column-content';
 
 /** "Family name" labels a household where another column has the last names or the full names. */
@@ -19,8 +19,8 @@ function isGivenNameColumn({ heading }: Column): boolean {
 }
 
 /** Returns the kind of a heading such as "Estimated headcount", if the column's values agree. */
-function confirmGuess(column: Column): HeadingKind | null {
-  const kind = guessHeadingKind(column.heading);
+function inferHeadingKind(column: Column): HeadingKind | null {
+  const kind = classifyKnownWords(column.heading);
   switch (kind) {
     case 'partySize':
     case 'guests':
@@ -45,7 +45,7 @@ export function resolveAmbiguousHeadings(columns: readonly Column[]): void {
   resolveFamilyNameHeading(columns);
   const knownKinds = new Set(columns.map(({ kind }) => kind));
   for (const column of columns.filter(({ kind }) => kind === null)) {
-    const kind = confirmGuess(column);
+    const kind = inferHeadingKind(column);
     if (kind === 'guests' || !knownKinds.has(kind)) column.kind = kind;
   }
 }

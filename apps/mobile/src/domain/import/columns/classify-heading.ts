@@ -71,7 +71,7 @@ function applyRules(terms: ReadonlySet<HeaderTerm | undefined>): HeadingKind | n
 }
 
 /** Classifies `heading` by its known words alone. The column's values must confirm the result. */
-export function guessHeadingKind(heading: string): HeadingKind | null {
+export function classifyKnownWords(heading: string): HeadingKind | null {
   return REFERENCE_HEADING.test(heading) ? null : applyRules(findTerms(heading));
 }
 

@@ -22,6 +22,8 @@ export interface Column {
 }
 
 const MAX_MEAN_HOUSEHOLD_SIZE = 8;
+// "2027-01-12", "12.01.", "1/12" and "12-Jan"
+const DATE = /^\d{1,4}[./-]\d{1,2}[./-]|^\d{1,2}(\/\d{1,2}$|-[a-z]{3}\b)/i;
 
 export function findColumn(columns: readonly Column[], role: ColumnRole): Column | undefined {
   return columns.find((column) => column.role === role);
@@ -35,12 +37,12 @@ export function hasCounts({ values }: Column): boolean {
   return getRatio(values, isCount) >= 0.5;
 }
 
-/** Row numbers rise by one. Household numbers also repeat. */
+/** Row numbers increase by one. Household numbers also repeat. */
 export function hasSerialNumbers({ values }: Column): boolean {
   const numbers = values.map((value) => parseInt(value, 10));
   const steps = numbers.slice(1).map((number, index) => number - (numbers[index] ?? 0));
-  const isRising = steps.every((step) => step === 0 || step === 1) && new Set(numbers).size > 2;
-  return isRising || getRatio(steps, (step) => step === 1) > 0.8;
+  const isAscending = steps.every((step) => step === 0 || step === 1) && new Set(numbers).size > 2;
+  return isAscending || getRatio(steps, (step) => step === 1) > 0.8;
 }
 
 export function hasFlags({ values }: Column): boolean {
@@ -83,12 +85,13 @@ export function includesColumn(column: Column, part: Column): boolean {
   return getRatio(pairs, ([cell, partCell]) => containsWords(cell, partCell)) > 0.5;
 }
 
-/** Returns false for a column such as "Party: Bride" or "Invitation: Yes". */
+/** Returns false for a column such as "Party: Bride", "Invitation: Yes" or "Invitation: 1/12". */
 export function canGroupHouseholds(column: Column): boolean {
   const meanSize = column.values.length / Math.max(1, new Set(column.values).size);
   const hasFamilyNames = getRatio(column.values, isFamilyName) > 0.5;
   const isCategorization = getRatio([...new Set(column.values)], isCategory) > 0.75 && meanSize > 2;
-  if (hasFlags(column) || isCategorization) return false;
+  const hasDates = getRatio(column.values, (value) => DATE.test(value)) > 0.5;
+  if (hasFlags(column) || hasDates || isCategorization) return false;
   return hasFamilyNames || meanSize <= MAX_MEAN_HOUSEHOLD_SIZE;
 }
 

@@ -41,16 +41,16 @@ export function ignoreChildMarkers(columns: readonly Column[]): void {
 /** Finds "Plus one?" beside "Plus one name", which would otherwise count one person twice. */
 export function assignPlusOneCount(columns: readonly Column[]): void {
   const companions = columns.filter(({ role }) => role === 'companion');
-  const allowance = companions.find((column) => hasFlags(column) || hasCounts(column));
+  const plusOneCountColumn = companions.find((column) => hasFlags(column) || hasCounts(column));
   if (
-    allowance === undefined ||
-    NUMBERED_HEADING.test(allowance.heading) ||
-    allowance.values.some(hasFullName)
+    plusOneCountColumn === undefined ||
+    NUMBERED_HEADING.test(plusOneCountColumn.heading) ||
+    plusOneCountColumn.values.some(hasFullName)
   )
     return;
   const isPartner = ({ heading }: Column): boolean => PARTNER_HEADING.test(heading);
   const hasNames = companions.some(
-    (column) => hasFreeText(column) && isPartner(column) === isPartner(allowance),
+    (column) => hasFreeText(column) && isPartner(column) === isPartner(plusOneCountColumn),
   );
-  if (hasNames) allowance.role = 'plusOneCount';
+  if (hasNames) plusOneCountColumn.role = 'plusOneCount';
 }

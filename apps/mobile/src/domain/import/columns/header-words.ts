@@ -47,10 +47,10 @@ export const HEADER_WORDS = {
   },
   household: {
     en: 'household, households, party, invitation, envelope, addressee, addressed to, couple, mailing name, invite name, invite #, invite no, invite number',
-    de: 'haushalt, haushalts, haushaltsname, einladung, einladungs, umschlag',
-    fr: 'foyer, ménage, enveloppe',
+    de: 'haushalt, haushalts, haushaltsname, einladung, einladungs, umschlag, familiengruppe',
+    fr: 'foyer, ménage, enveloppe, faire-part, groupe familial',
     es: 'hogar, invitación, sobre, grupo familiar, unidad familiar, núcleo familiar',
-    it: 'nucleo, nucleo familiare, invito, partecipazione, busta',
+    it: 'nucleo, nucleo familiare, gruppo familiare, invito, partecipazione, busta',
     nl: 'huishouden, gezin, uitnodiging, envelop',
   },
   /** A household in some files, and a side or a circle of friends in others. */
@@ -119,7 +119,7 @@ export const HEADER_WORDS = {
   },
   /** Carries no meaning in a heading. */
   filler: {
-    en: 's, of, in, on, the, and, or, per, for, your, full, main, contact, primary, lead, head, display, formal, optional, required, reserved, definitely, has, gets',
+    en: 's, of, in, on, the, and, or, per, for, your, full, main, contact, primary, lead, head, display, formal, optional, required, reserved, definitely, has, gets, bringing, will you bring, will you be, are you',
     de: 'der, des, im, und, mit, auf, dem, vollständiger, voller',
     fr: 'de, du, d, l, la, le, et, sur, complet',
     es: 'a, del, el, en, y, completo, principal, asignados, permitidos',

@@ -18,7 +18,7 @@ function getNames(columns: readonly Column[]): string[] {
 }
 
 const PARTY_HEADING = /^party$/i;
-const INVITATION_HEADING = /^(invit|einladung|uitnodiging|partecipazione)\S*$/i;
+const INVITATION_HEADING = /^(invit|einladung|faire.part|uitnodiging|partecipazione)\S*$/i;
 /** Columns are tried in this order, from the clearest heading to none. */
 const HOUSEHOLD_KINDS = ['householdId', 'household', 'group', 'id', 'number', null] as const;
 
@@ -28,8 +28,8 @@ function hasPartySizes(column: Column, names: readonly string[]): boolean {
   // Identifiers are introduced in ascending order, even if their rows are not adjacent.
   const numbers = [...new Set(column.values)].map(Number);
   const isAscending = numbers.every((number, index) => number === index + 1);
-  const isNumbering = isAscending && numbers.length >= Math.max(3, column.values.length / 3);
-  return !isNumbering && numbers.length <= 8 && !groupsRelatives(column, names);
+  const isIdSequence = isAscending && numbers.length >= Math.max(3, column.values.length / 3);
+  return !isIdSequence && numbers.length <= 8 && !groupsRelatives(column, names);
 }
 
 /** Returns true for many small groups under "Family" or "Group name", or labelled only once. */

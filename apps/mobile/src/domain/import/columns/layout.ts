@@ -33,7 +33,7 @@ export interface Layout {
   headerIndex: number | null;
   /** One role for each column. */
   roles: ColumnRole[];
-  /** Null selects the likelier rule. */
+  /** Null selects the detected rule. */
   emptyHouseholdRule: EmptyHouseholdRule | null;
 }
 

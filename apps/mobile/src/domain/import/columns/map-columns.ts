@@ -25,7 +25,7 @@ function createColumns(sheet: Sheet, headerIndex: number | null): Column[] {
   const headerRow = getHeaderRow(sheet, headerIndex);
   const rows = getDataRows(sheet, headerIndex)
     .slice(0, SAMPLE_ROW_COUNT)
-    .filter((row) => getNonGuestReason(row, headerRow) === null);
+    .filter((row) => getNonGuestReason(sheet, row, headerRow) === null);
   return Array.from({ length: getColumnCount(sheet.rows) }, (_, columnIndex) => {
     const heading = getCell(headerRow, columnIndex);
     const cells = rows.map((row) => getCell(row, columnIndex));

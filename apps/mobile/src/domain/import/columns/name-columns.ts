@@ -28,7 +28,7 @@ function assignNamePairs(columns: readonly Column[]): void {
 }
 
 /** "Name" is a last name beside "Vorname", and "Nombre" is a first name beside "Apellidos". */
-function getFirstRole(column: Column, columns: readonly Column[]): ColumnRole | null {
+function getPrimaryNameRole(column: Column, columns: readonly Column[]): ColumnRole | null {
   const firstName = findColumn(columns, 'firstName');
   const lastName = findColumn(columns, 'lastName');
   if (findColumn(columns, 'name') || (firstName && lastName) || hasFlags(column)) return null;
@@ -43,7 +43,7 @@ function getFirstRole(column: Column, columns: readonly Column[]): ColumnRole | 
   return column.kind === 'name' ? 'lastName' : null;
 }
 
-function getFurtherRole(column: Column, columns: readonly Column[]): ColumnRole {
+function getSecondaryNameRole(column: Column, columns: readonly Column[]): ColumnRole {
   const name = findColumn(columns, 'name') ?? findColumn(columns, 'firstName');
   if (name === undefined || includesColumn(column, name)) return 'ignored';
   if (name.role === 'name' && normalizePhrase(name.heading) === normalizePhrase(column.heading)) {
@@ -67,7 +67,7 @@ function isLastNameHeading({ heading }: Column, columns: readonly Column[]): boo
   return columns.some((other) => normalizePhrase(other.heading) === firstNamePhrase);
 }
 
-function canHoldNames(column: Column): boolean {
+function isNameColumnCandidate(column: Column): boolean {
   switch (column.kind) {
     case 'name':
     case 'guest':
@@ -86,15 +86,15 @@ function canHoldNames(column: Column): boolean {
 export function assignNameColumns(columns: readonly Column[]): void {
   // "Bride's side" and "Groom's side" above two lists
   const filledColumns = columns.filter(hasFreeText);
-  if (filledColumns.length > 1 && filledColumns.every(isSideOfList)) {
+  if (filledColumns.length > 1 && filledColumns.every(hasCategoryHeading)) {
     for (const column of filledColumns) column.role = 'name';
     return;
   }
 
   assignNamePairs(columns);
   for (const column of columns) {
-    if (canHoldNames(column)) {
-      column.role = getFirstRole(column, columns) ?? getFurtherRole(column, columns);
+    if (isNameColumnCandidate(column)) {
+      column.role = getPrimaryNameRole(column, columns) ?? getSecondaryNameRole(column, columns);
     } else if (column.kind === 'surnamePrefix') {
       column.role = 'surnamePrefix';
     } else if (column.role !== 'ignored' && isLastNameHeading(column, columns)) {
@@ -103,6 +103,6 @@ export function assignNameColumns(columns: readonly Column[]): void {
   }
 }
 
-function isSideOfList(column: Column): boolean {
+function hasCategoryHeading(column: Column): boolean {
   return isCategory(column.heading) && (column.kind === null || column.kind === 'group');
 }

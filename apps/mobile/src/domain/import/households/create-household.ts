@@ -3,10 +3,10 @@ import { removeContactDetails } from '../names/contact-details';
 import { parseNameCell } from '../names/parse-people';
 import { isFamilyName } from '../names/person-name';
 import { hasLetter } from '../vocabulary';
-import { createLabel, fitsLabel } from './create-label';
+import { createLabel, hasValidLabelLength } from './create-label';
 import { getHouseholdKey } from './group-entries';
 import type { ImportedHousehold } from './import-preview';
-import { countUnnamedGuests, mentionsNobody, type Entry } from './read-entries';
+import { countUnnamedGuests, hasNoGuests, type Entry } from './read-entries';
 import { createSkippedRow, type SkippedRow, type SkipReason } from './skipped-row';
 
 export interface HouseholdResult {
@@ -28,11 +28,11 @@ function findLabel(entries: readonly Entry[]): string | undefined {
   return entries
     .map((entry) => (getHouseholdKey(entry) === '' ? '' : entry.householdCell) || entry.label)
     .map((label) => normalizeLine(removeContactDetails(label)))
-    .find((label) => hasLetter(label) && fitsLabel(label));
+    .find((label) => hasLetter(label) && hasValidLabelLength(label));
 }
 
 /** A household whose rows name nobody, such as "The Webers, 4", is invited under its label. */
-function nameAfterLabel(entry: Entry): Entry {
+function deriveNamesFromLabel(entry: Entry): Entry {
   if (getHouseholdKey(entry) === '') return entry;
   const { names, unnamedGuests } = parseNameCell(entry.householdCell, 'list');
   return { ...entry, names, unnamedGuests };
@@ -50,11 +50,11 @@ function hasLongName({ names }: Entry): boolean {
 
 /** Combines the entries of one household, and reports each entry that it cannot use. */
 export function createHousehold(group: readonly Entry[]): HouseholdResult {
-  const isUnnamed = group.every(mentionsNobody);
+  const isUnnamed = group.every(hasNoGuests);
   const allEntries = group.map((entry, index) =>
-    isUnnamed && index === 0 ? nameAfterLabel(entry) : entry,
+    isUnnamed && index === 0 ? deriveNamesFromLabel(entry) : entry,
   );
-  const entries = allEntries.filter((entry) => !hasLongName(entry) && !mentionsNobody(entry));
+  const entries = allEntries.filter((entry) => !hasLongName(entry) && !hasNoGuests(entry));
   const allNames = entries.flatMap((entry) => entry.names);
   const names = allNames.filter((name, index) => index === 0 || !NUMBERED_PLACEHOLDER.test(name));
   const unnamedGuests = entries.flatMap((entry) => entry.unnamedGuests);
@@ -65,7 +65,7 @@ export function createHousehold(group: readonly Entry[]): HouseholdResult {
   const isValid = names.length > 0 && maxParty <= LIMITS.maxParty;
 
   // A first row with only a label is used: it opens the household.
-  const emptyEntries = allEntries.slice(isValid ? 1 : 0).filter(mentionsNobody);
+  const emptyEntries = allEntries.slice(isValid ? 1 : 0).filter(hasNoGuests);
   const skippedRows = [
     ...skipEntries(allEntries.filter(hasLongName), 'nameTooLong'),
     ...skipEntries(emptyEntries, 'noName'),
@@ -75,12 +75,12 @@ export function createHousehold(group: readonly Entry[]): HouseholdResult {
     return { household: null, skippedRows: [...skippedRows, ...skipEntries(entries, reason)] };
   }
 
-  const isOpenEnded = unnamedGuests.some(({ isExact }) => !isExact) || names.some(isFamilyName);
+  const hasInexactCount = unnamedGuests.some(({ isExact }) => !isExact) || names.some(isFamilyName);
   const household = {
     label: findLabel(allEntries) ?? createLabel(names),
     names,
     maxParty,
-    isMaxPartyUncertain: statedSize === null && isOpenEnded,
+    isMaxPartyUncertain: statedSize === null && hasInexactCount,
     householdId: null,
   };
   return { household, skippedRows };

@@ -2,7 +2,7 @@ import { countCodePoints, LIMITS } from '@rsvp/contract';
 import { formatCount, formatList, truncateText } from '../../text-format';
 import { joinNameParts, parsePersonName } from '../names/person-name';
 
-export function fitsLabel(text: string): boolean {
+export function hasValidLabelLength(text: string): boolean {
   return text !== '' && countCodePoints(text) <= LIMITS.householdLabelLength;
 }
 
@@ -25,6 +25,7 @@ function listLabels(names: readonly string[]): string[] {
 /** Returns a label such as "Luca & Marta Conti" or "The Dubois family", within the length limit. */
 export function createLabel(names: readonly string[]): string {
   return (
-    listLabels(names).find(fitsLabel) ?? truncateText(names[0] ?? '', LIMITS.householdLabelLength)
+    listLabels(names).find(hasValidLabelLength) ??
+    truncateText(names[0] ?? '', LIMITS.householdLabelLength)
   );
 }

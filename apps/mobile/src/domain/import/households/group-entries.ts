@@ -16,18 +16,18 @@ export function getHouseholdKey({ householdId, householdCell }: Entry): string {
 }
 
 function isMarkedAsContinuation(entry: Entry): boolean {
-  return entry.isMergedWithAbove || DITTO_MARK.test(entry.householdCell.toLowerCase());
+  return entry.isMergedWithPreviousRow || DITTO_MARK.test(entry.householdCell.toLowerCase());
 }
 
 function hasEmptyHouseholdCell(entry: Entry): boolean {
-  return entry.householdId === '' && entry.householdCell === '' && !entry.isMergedWithAbove;
+  return entry.householdId === '' && entry.householdCell === '' && !entry.isMergedWithPreviousRow;
 }
 
 function describesWholeHousehold(entry: Entry): boolean {
   return entry.names.length > 1 || (entry.partySize ?? entry.adultAndChildCount ?? 0) > 1;
 }
 
-function areRelatives(entry: Entry, other: Entry | undefined): boolean {
+function haveSharedSurname(entry: Entry, other: Entry | undefined): boolean {
   return haveSameSurname(entry.names[0] ?? '', other?.names[0] ?? '');
 }
 
@@ -48,24 +48,26 @@ export function detectEmptyHouseholdRule(entries: readonly Entry[]): EmptyHouseh
     .filter(({ entry }) => entry.names.length > 0 && hasEmptyHouseholdCell(entry));
   if (pairs.length === 0 || entries.every(hasEmptyHouseholdCell)) return null;
 
-  const relativeRatio = getRatio(pairs, ({ entry, previous }) => areRelatives(entry, previous));
+  const sharedSurnameRatio = getRatio(pairs, ({ entry, previous }) =>
+    haveSharedSurname(entry, previous),
+  );
   const groupedRowCount = entries.filter(
     (entry, index) => isMarkedAsContinuation(entry) || haveSameKey(entry, entries[index - 1]),
   ).length;
   // A list that groups some rows explicitly leaves the cell empty for people who come alone.
   if (groupedRowCount >= pairs.length / 5) return 'alone';
-  if (relativeRatio >= 0.5) return 'sameAsAbove';
+  if (sharedSurnameRatio >= 0.5) return 'sameAsAbove';
 
   const startsEmpty = pairs[0]?.previous === undefined;
   const hasWholeHouseholds = getRatio(pairs, ({ entry }) => describesWholeHousehold(entry)) > 0.25;
   const hasRowPerHousehold = getRatio(entries, ({ names }) => names.length > 1) > 0.25;
-  const hasGroups = groupedRowCount + countRepeatedKeys(entries) > 0 && relativeRatio < 0.25;
+  const hasGroups = groupedRowCount + countRepeatedKeys(entries) > 0 && sharedSurnameRatio < 0.25;
   return startsEmpty || hasWholeHouseholds || hasRowPerHousehold || hasGroups
     ? 'alone'
     : 'sameAsAbove';
 }
 
-function continuesAbove(entry: Entry, rule: EmptyHouseholdRule | null): boolean {
+function continuesPreviousRow(entry: Entry, rule: EmptyHouseholdRule | null): boolean {
   if (isMarkedAsContinuation(entry)) return true;
   const isPlusOne = entry.names.length === 0 && entry.unnamedGuests.length > 0;
   return hasEmptyHouseholdCell(entry) && (rule === 'sameAsAbove' || isPlusOne);
@@ -86,13 +88,13 @@ function separatesHouseholdsWithEmptyRows(entries: readonly Entry[]): boolean {
 }
 
 /** Returns true if `entry` has the label of `group` and is nevertheless another household. */
-function isNamesake(entry: Entry, [firstEntry]: readonly Entry[]): boolean {
+function hasLabelCollision(entry: Entry, [firstEntry]: readonly Entry[]): boolean {
   const [name = ''] = entry.names;
   if (firstEntry === undefined) return false;
   // Two parties that are both called "John Smith"
   if (firstEntry.names[0] === name && containsWords(entry.householdCell, name)) return true;
-  const areBothWhole = describesWholeHousehold(entry) && describesWholeHousehold(firstEntry);
-  return areBothWhole && entry.partySize !== firstEntry.partySize;
+  const areBothHouseholds = describesWholeHousehold(entry) && describesWholeHousehold(firstEntry);
+  return areBothHouseholds && entry.partySize !== firstEntry.partySize;
 }
 
 /** Returns the entries of each household, in order of first appearance. Names never group rows. */
@@ -102,7 +104,8 @@ export function groupEntries(
 ): Entry[][] {
   // Where a label is written once for each household, a second "The Smiths" is another household.
   const singleLabelCount = entries.filter(
-    (entry) => entry.names.length > 1 || (entry.names.length > 0 && continuesAbove(entry, rule)),
+    (entry) =>
+      entry.names.length > 1 || (entry.names.length > 0 && continuesPreviousRow(entry, rule)),
   ).length;
   const isLabelWrittenOnce = singleLabelCount >= 2 * countRepeatedKeys(entries);
 
@@ -113,14 +116,14 @@ export function groupEntries(
   let previousGroup: Entry[] | undefined;
 
   const findGroup = (entry: Entry): Entry[] | undefined => {
-    if (continuesAbove(entry, rule)) {
+    if (continuesPreviousRow(entry, rule)) {
       const previous = previousGroup?.at(-1);
       const isSeparated = hasSeparatorRows && followsEmptyRow(entry, previous);
-      return isSeparated && !areRelatives(entry, previous) ? undefined : previousGroup;
+      return isSeparated && !haveSharedSurname(entry, previous) ? undefined : previousGroup;
     }
     const group = groupsByKey.get(getHouseholdKey(entry));
     if (group === undefined || entry.householdId !== '') return group;
-    return isLabelWrittenOnce || isNamesake(entry, group) ? undefined : group;
+    return isLabelWrittenOnce || hasLabelCollision(entry, group) ? undefined : group;
   };
 
   for (const entry of entries) {

@@ -1,7 +1,7 @@
 import { isCategory, isListTitle } from '../categories';
 import { classifyHeading } from '../columns/classify-heading';
 import { hasFullName } from '../columns/column-content';
-import { getCell, getFilledCells, type SheetRow } from '../sheets/sheet';
+import { getCell, getFilledCells, type Sheet, type SheetRow } from '../sheets/sheet';
 import { createPhraseSet, getWords, hasLetter } from '../vocabulary';
 import type { SkipReason } from './skipped-row';
 
@@ -19,6 +19,9 @@ const HEADING_MARKUP = /:$|^#+ |^```|^[-=*_~]{2}.*[-=*_~]{2}$/;
 // "Updated 3 January 2027", "Stand: 03.01.2027" and "Page 1 of 2"
 const FOOTER =
   /^(last updated|updated|exported|generated|printed|created|as of|stand|page|seite)\b.*\d/i;
+// "Smith Wedding" is a title on a sheet's first row, and "Jane Wedding" is a guest on any other.
+const TITLE_WORD_AS_SURNAME =
+  /\p{Lu}\p{L}+ (Wedding|Hochzeit|Mariage)(?= ?$| ?[+&]| (and|und|et) )/u;
 
 function isTotalLabel(cell: string): boolean {
   const words = getWords(cell).filter((word) => !TOTAL_MODIFIER.test(word));
@@ -33,15 +36,17 @@ function isTotalRow(cells: readonly string[]): boolean {
   return isTotalLabel(firstText) && (otherTexts.length === 0 || !/^sum$/i.test(firstText));
 }
 
-function isHeading(text: string): boolean {
+function isHeading(text: string, isFirstRow: boolean): boolean {
   // "Tom Reid (wedding photographer)" is a guest.
   const [textBeforeNote = ''] = text.split(/\(| [-–] (?=\p{Ll})/u, 1);
   if (HEADING_MARKUP.test(text) || FOOTER.test(text)) return true;
-  return isCategory(textBeforeNote) || isListTitle(textBeforeNote.replace(/\S*@\S*/, ''));
+  const titleText = isFirstRow ? textBeforeNote : textBeforeNote.replace(TITLE_WORD_AS_SURNAME, '');
+  return isCategory(textBeforeNote) || isListTitle(titleText.replace(/\S*@\S*/, ''));
 }
 
 /** Returns why a row below the header is not about guests, or null if it may be. */
 export function getNonGuestReason(
+  sheet: Sheet,
   row: SheetRow,
   headerRow: SheetRow | undefined,
 ): SkipReason | null {
@@ -52,7 +57,7 @@ export function getNonGuestReason(
 
   const cells = getFilledCells(row);
   if (isTotalRow(cells)) return 'total';
-  return cells.length === 1 && isHeading(cells[0] ?? '') ? 'heading' : null;
+  return cells.length === 1 && isHeading(cells[0] ?? '', row === sheet.rows[0]) ? 'heading' : null;
 }
 
 /** Counts the lone cells above a table without a header, in which every row has several cells. */

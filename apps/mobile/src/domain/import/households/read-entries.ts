@@ -19,7 +19,7 @@ export interface Entry extends People {
   householdCell: string;
   householdId: string;
   /** True if the household cell is merged with the one above. */
-  isMergedWithAbove: boolean;
+  isMergedWithPreviousRow: boolean;
   /** Adults plus children, where the list counts them in separate columns. */
   adultAndChildCount: number | null;
 }
@@ -76,7 +76,9 @@ function createEntryReader(
       rowNumber: row.rowNumber,
       householdCell: getText('household'),
       householdId: getText('householdId'),
-      isMergedWithAbove: householdIndexes.some((index) => row.mergedColumnIndexes.includes(index)),
+      isMergedWithPreviousRow: householdIndexes.some((index) =>
+        row.mergedColumnIndexes.includes(index),
+      ),
       label: guests.label,
       names: groups.flatMap(({ names }) => names),
       unnamedGuests: [
@@ -104,7 +106,7 @@ function fillMergedSurnames(rows: readonly SheetRow[], columnIndex: number): She
   });
 }
 
-export function mentionsNobody({ names, unnamedGuests }: Entry): boolean {
+export function hasNoGuests({ names, unnamedGuests }: Entry): boolean {
   return names.length === 0 && unnamedGuests.length === 0;
 }
 
@@ -135,10 +137,10 @@ export function readEntries(
   const [firstList = [], ...otherLists] = splitIntoLists(roles).map((listRoles) =>
     readList(rows, listRoles, headerRow),
   );
-  const otherEntries = otherLists.flat().filter((entry) => !mentionsNobody(entry));
+  const otherEntries = otherLists.flat().filter((entry) => !hasNoGuests(entry));
   const usedRowNumbers = new Set(otherEntries.map(({ rowNumber }) => rowNumber));
   const firstEntries = firstList.filter(
-    (entry) => !mentionsNobody(entry) || !usedRowNumbers.has(entry.rowNumber),
+    (entry) => !hasNoGuests(entry) || !usedRowNumbers.has(entry.rowNumber),
   );
   return [...firstEntries, ...otherEntries];
 }

@@ -19,7 +19,7 @@ const TRAILING_COUNT = /(?:[,;=] ?| (?=[x×] ?\d|\d+ ?\p{L}))([x×]? ?\d[ \p{L}\
 const LEADING_COUNT = /^(\d{1,2}) ?[x×] /;
 const SECTION_SEPARATOR = / [-–—|] |: ?/;
 
-function mentionsUnnamedGuests(text: string): boolean {
+function hasUnnamedGuests(text: string): boolean {
   // A single word such as "(friend)" describes the named person.
   if (!/[\d ]/.test(text)) return /^(guest|plus-?one)$/i.test(text);
   return !/['’]s | (of|von|de|di|van) /.test(text) && parseUnnamedGuests(text) !== null;
@@ -33,7 +33,7 @@ function applyAnnotation(result: AnnotatedNames, annotation: string): string {
     return '';
   }
   if (startsWithConnector(annotation)) return ` ${annotation}`;
-  return mentionsUnnamedGuests(annotation) ? ` + ${annotation}` : '';
+  return hasUnnamedGuests(annotation) ? ` + ${annotation}` : '';
 }
 
 function extractBrackets(result: AnnotatedNames): void {

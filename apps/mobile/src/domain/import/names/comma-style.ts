@@ -10,7 +10,7 @@ import {
   type CommaStyle,
 } from './split-names';
 
-function isClearlySurnameFirst(text: string): boolean {
+function isUnambiguouslySurnameFirst(text: string): boolean {
   const [firstGroup = [], ...otherGroups] = splitAtConnectors(text).map(splitAtCommas);
   const [surname = '', firstName = ''] = firstGroup;
   // "Nina, Theo and Josie Larkmead"
@@ -43,5 +43,5 @@ export function detectCommaStyle(cells: readonly string[], labels: readonly stri
   const texts = cells.map((cell) => extractAnnotations(removeContactDetails(cell)).namesText);
   const labelRatio = getRatio(texts, (text, index) => hasOtherSurname(labels[index] ?? '', text));
   if (labelRatio > 0.5 || getRatio(texts, hasFirstNamesOnly) > 0.25) return 'list';
-  return getRatio(texts, isClearlySurnameFirst) > 0.5 ? 'surnameFirst' : 'mixed';
+  return getRatio(texts, isUnambiguouslySurnameFirst) > 0.5 ? 'surnameFirst' : 'mixed';
 }

@@ -18,7 +18,7 @@ export interface UnnamedGuests {
 }
 
 // "Guest of Tom Reid", "Begleitung von Eva" and "Tom's guest"
-const OWNER =
+const HOST_REFERENCE =
   / of .+$|^.+['’]s |(?<=^(?:begleit|acc?ompa|conjoint|invit|partner|pareja|ospite|introduc)\S*) (?:von|de|di|van) .+$/i;
 const ZERO_DECIMALS = /([.,]0{1,2})?(E\+0+)?$/i;
 
@@ -48,7 +48,7 @@ export function parseCountCell(text: string): number | null {
 /** Parses "guest", "his wife", "2", "two children" and "family". Returns null for a name. */
 export function parseUnnamedGuests(text: string): UnnamedGuests | null {
   if (/^\?+$/.test(text)) return { count: 1, isExact: true };
-  const words = getWords(text.replace(OWNER, '').replace(/^(\+|plus(?= ?\d))/i, ''));
+  const words = getWords(text.replace(HOST_REFERENCE, '').replace(/^(\+|plus(?= ?\d))/i, ''));
   if (words.length > 1 && DETERMINERS.has(words[0] ?? '')) words.shift();
 
   const count = parseNumberWord(words[0] ?? '');
@@ -59,8 +59,17 @@ export function parseUnnamedGuests(text: string): UnnamedGuests | null {
   return FAMILY_WORDS.has(noun) ? { count: 1, isExact: false } : null;
 }
 
+/** Returns true for "no plus one" and "keine Kinder". */
+function isNegatedGuestPhrase(text: string): boolean {
+  const [firstWord = '', ...nounWords] = getWords(text);
+  const noun = nounWords.join(' ');
+  return (
+    NO_WORDS.has(firstWord) && (UNNAMED_PERSON_WORDS.has(noun) || UNNAMED_GROUP_WORDS.has(noun))
+  );
+}
+
 /** Parses a yes or no cell. Returns null for any other text. */
 export function parseFlag(text: string): boolean | null {
   if (isPhraseIn(YES_WORDS, text) || /^[✓✔✅☑]\uFE0F?$/.test(text)) return true;
-  return isPhraseIn(NO_WORDS, text) ? false : null;
+  return isPhraseIn(NO_WORDS, text) || isNegatedGuestPhrase(text) ? false : null;
 }

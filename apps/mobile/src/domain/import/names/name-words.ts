@@ -104,11 +104,11 @@ export const YES_WORDS = createPhraseSet({
 });
 
 export const NO_WORDS = createPhraseSet({
-  en: 'no, n, false, none, n/a, na, #n/a, nil, null, not allowed, single, solo',
+  en: 'no, n, false, none, n/a, na, #n/a, nil, null, not allowed, without, single, solo',
   de: 'nein, kein, keine, ohne, falsch',
-  fr: 'non, aucun, faux',
-  es: 'ninguno, falso',
-  it: 'nessuno',
+  fr: 'non, aucun, sans, faux',
+  es: 'ninguno, sin, falso',
+  it: 'nessuno, nessun, senza',
   nl: 'nee, geen, nvt, n.v.t, onwaar',
 });
 

@@ -18,22 +18,30 @@ export interface People {
   partySize: number | null;
 }
 
-const NOBODY: People = { names: [], unnamedGuests: [], label: '', partySize: null };
+const EMPTY_PEOPLE: People = { names: [], unnamedGuests: [], label: '', partySize: null };
 const MISSING_VALUE = /^(#[A-Z0-9/]+[!?]?|n\/a|N\/A|NULL|null|undefined)$/;
 // "Yes - Ben Weber" and "Yes (Ben Weber)"
 const FLAG_WITH_NAME = /^(\p{L}+)(?: ?[,:(]| [-–]) ?(.+?)\)?$/u;
-// Bold markup, and marks that track replies
-const DECORATIONS = /^\*+| ?(?:[?*✓✔✅❌❓]\uFE0F?){1,3}$/g;
+// Bold markup, and the question marks after an uncertain guest
+const DECORATIONS = /^\*+| ?[?*]{1,3}$/g;
+// Each symbol can be followed by a skin tone, a variation selector and a joiner.
+const EMOJI_SEQUENCE = / ?(?:\p{So}\p{Sk}?\uFE0F?\u200D? ?)+/gu;
+
+function trimEmoji(text: string): string {
+  return text.replace(EMOJI_SEQUENCE, (match, offset: number) =>
+    offset === 0 || offset + match.length === text.length ? '' : match,
+  );
+}
 
 function splitCell(cell: string, commaStyle: CommaStyle): People {
-  if (cell === '' || MISSING_VALUE.test(cell)) return NOBODY;
-  const text = removeContactDetails(removeListMarkers(cell));
+  if (cell === '' || MISSING_VALUE.test(cell)) return EMPTY_PEOPLE;
+  const text = trimEmoji(removeContactDetails(removeListMarkers(cell)));
   const { namesText, label, partySize } = extractAnnotations(text);
   const people: People = { names: [], unnamedGuests: [], label, partySize };
   for (const part of splitNames(namesText, label === '' ? commaStyle : 'list')) {
     const unnamedGuests = parseUnnamedGuests(part);
     if (unnamedGuests !== null) people.unnamedGuests.push(unnamedGuests);
-    else if (hasLetter(part)) people.names.push(part.replace(DECORATIONS, ''));
+    else if (hasLetter(part)) people.names.push(trimEmoji(part).replace(DECORATIONS, ''));
   }
   return people;
 }
@@ -51,13 +59,13 @@ function parseSurnameCell(cell: string, firstNameCount: number): People {
   // The surname is "Guest" or "Ortega y Gasset".
   const { namesText } = extractAnnotations(removeContactDetails(cell));
   const isSurname = hasLetter(namesText) && !MISSING_VALUE.test(cell);
-  return isSurname ? { ...NOBODY, names: [namesText.replaceAll('\n', ' ')] } : people;
+  return isSurname ? { ...EMPTY_PEOPLE, names: [namesText.replaceAll('\n', ' ')] } : people;
 }
 
 /** Parses a first name cell, which may hold several people, and its last name cell. */
 export function parseNameCellPair(firstNameCell: string, lastNameCell: string): People {
   const unnamedGuests = parseUnnamedGuests(joinNameParts(firstNameCell, lastNameCell));
-  if (unnamedGuests !== null) return { ...NOBODY, unnamedGuests: [unnamedGuests] };
+  if (unnamedGuests !== null) return { ...EMPTY_PEOPLE, unnamedGuests: [unnamedGuests] };
   if (lastNameCell === '') return parseNameCell(firstNameCell, 'list');
 
   const first = splitCell(firstNameCell, 'list');
@@ -97,15 +105,16 @@ export function parseCompanionCells(
 ): People {
   const flag = lastNameCell === '' ? parseFlag(cell) : null;
   const count = flag === null ? parsePartySize(cell) : Number(flag);
-  if (cell === '' || count === 0) return NOBODY;
-  if (count !== null) return { ...NOBODY, unnamedGuests: [{ count, isExact: true }] };
+  if (cell === '' || count === 0) return EMPTY_PEOPLE;
+  if (count !== null) return { ...EMPTY_PEOPLE, unnamedGuests: [{ count, isExact: true }] };
 
   const [, prefix = '', remainder = ''] = FLAG_WITH_NAME.exec(cell) ?? [];
   if (parseFlag(prefix) !== null) {
     const isName = parseFlag(prefix) === true && /^[\p{Lu}\d]/u.test(remainder);
     return parseCompanionCells(isName ? remainder : prefix, lastNameCell, commaStyle);
   }
-  if (isUndecidedNote(cell)) return { ...NOBODY, unnamedGuests: [{ count: 1, isExact: false }] };
+  if (isUndecidedNote(cell))
+    return { ...EMPTY_PEOPLE, unnamedGuests: [{ count: 1, isExact: false }] };
   const people =
     lastNameCell === '' ? parseNameCell(cell, commaStyle) : parseNameCellPair(cell, lastNameCell);
   // A number beside a companion's name is an age.

@@ -11,7 +11,7 @@ export type CommaStyle = 'surnameFirst' | 'list' | 'mixed';
 
 // Short connectors count in lower case only, because "E", "En" and "Con" occur in names.
 const CONNECTOR =
-  /[\n;&+、＆]| w\/ |\/| (?:[Aa]nd|AND|[Uu]nd|UND|et|ET|y|e|ed|en|[Ww]ith|mit|avec|con|met|[Pp]lus|PLUS|più|más)[ -]/;
+  /[\n;&+、＆]| w\/ |\/| (?:[Aa]nd|AND|[Uu]nd|UND|u\.|et|ET|y|e|ed|en|[Ww]ith|mit|avec|con|met|[Pp]lus|PLUS|più|más)[ -]/;
 const UPPER_CASE_CONNECTOR = / (?:Y|E|EN) /g;
 
 export function startsWithConnector(text: string): boolean {
