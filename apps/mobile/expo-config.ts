@@ -81,7 +81,7 @@ export function createExpoConfig({ name, applicationId, assetDirectory }: AppVar
       },
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-iap',
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-splash-screen', splashScreen],

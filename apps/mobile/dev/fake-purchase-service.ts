@@ -85,9 +85,8 @@ export function createFakePurchaseService(
     async restoreUnlock() {
       if (!(await connectToStore())) return { kind: 'unavailable' };
       const { transactionState } = getState();
-      if (transactionState === 'none' || transactionState === 'pending') {
-        return { kind: 'nothingToRestore' };
-      }
+      if (transactionState === 'none') return { kind: 'nothingToRestore' };
+      if (transactionState === 'pending') return { kind: 'pending' };
       await deliverPurchase();
       return { kind: 'restored' };
     },

@@ -1,13 +1,15 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { DatePickerProps } from '../services/date-picker';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
-import { useColors } from '../ui/theme';
+import { SPACING, useColors } from '../ui/theme';
 import { fromPickerDate, toPickerDates } from './picker-date';
 
-/** The system's calendar view, which has no buttons of its own, in a bottom sheet. */
+const CALENDAR_WIDTH_POINTS = 320;
+
+/** The system's date picker, which has no buttons of its own, in a bottom sheet. */
 export function IosDatePicker({
   title,
   initialDate,
@@ -17,19 +19,20 @@ export function IosDatePicker({
 }: DatePickerProps): ReactElement {
   const colors = useColors();
   const [date, setDate] = useState(initialDate);
+  const contentWidth = useWindowDimensions().width - 2 * SPACING.screen;
   return (
     <BottomSheet title={title} onClose={onCancel}>
       <DateTimePicker
         {...toPickerDates(date, range)}
         mode="date"
-        display="inline"
+        display={contentWidth < CALENDAR_WIDTH_POINTS ? 'spinner' : 'inline'}
         accentColor={colors.primary}
         onValueChange={(_event, pickerDate) => setDate(fromPickerDate(pickerDate))}
-        style={styles.calendar}
+        style={styles.picker}
       />
       <Button label="Done" onPress={() => onConfirm(date)} />
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

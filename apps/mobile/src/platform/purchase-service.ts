@@ -130,6 +130,7 @@ export function createPurchaseService(store: StoreClient): PurchaseService {
     async restoreUnlock() {
       const result = await callStore(restorePurchase);
       if (result?.kind === 'unavailable') return UNAVAILABLE;
+      if (result?.kind === 'pending') return { kind: 'pending' };
       return { kind: result?.kind === 'unlocked' ? 'restored' : 'nothingToRestore' };
     },
   };

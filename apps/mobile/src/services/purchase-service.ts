@@ -5,7 +5,7 @@ export interface PurchaseResult {
 }
 
 export interface RestoreResult {
-  kind: 'restored' | 'nothingToRestore' | 'unavailable';
+  kind: 'restored' | 'pending' | 'nothingToRestore' | 'unavailable';
 }
 
 /** Persists the unlock. The store transaction is finished only after this has resolved. */

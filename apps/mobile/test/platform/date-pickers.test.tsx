@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { AndroidDatePicker } from '../../src/platform/AndroidDatePicker';
 import { IosDatePicker } from '../../src/platform/IosDatePicker';
@@ -29,6 +30,17 @@ describe('IosDatePicker', () => {
       </SafeAreaInsetsContext>,
     );
   }
+
+  test.each([
+    [320, 'spinner'],
+    [375, 'inline'],
+  ])('a window of %i points gets the %s picker', (width, display) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), width } });
+
+    renderPicker();
+
+    expect(screen.UNSAFE_getByType(DateTimePicker).props.display).toBe(display);
+  });
 
   test('Done confirms the selected day', () => {
     renderPicker();

@@ -1,12 +1,11 @@
 import { fromPickerDate, toPickerDates } from '../../src/platform/picker-date';
+import { setTimeZone } from '../support/time-zone';
 
-// Jest's `process.env` is a copy. Only an assignment to the real one changes the time zone.
-const { env: environment } = process.getBuiltinModule('node:process');
 const ORIGINAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 const RANGE = { minimumDate: '2000-01-01', maximumDate: '2030-06-02' };
 
 afterAll(() => {
-  environment.TZ = ORIGINAL_TIME_ZONE;
+  setTimeZone(ORIGINAL_TIME_ZONE);
 });
 
 describe.each([
@@ -22,7 +21,7 @@ describe.each([
   ['America/Santiago', '2025-09-07', '2025-09-07T15:00Z'],
 ])('in %s on %s', (timeZone, date, localNoon) => {
   beforeAll(() => {
-    environment.TZ = timeZone;
+    setTimeZone(timeZone);
   });
 
   test('toPickerDates returns local noon', () => {

@@ -80,7 +80,7 @@ describe('restoreUnlock', () => {
   test.each([
     ['restored', 'a completed purchase', [PURCHASE]],
     ['nothingToRestore', 'no purchase', []],
-    ['nothingToRestore', 'a pending purchase', [PENDING_PURCHASE]],
+    ['pending', 'a pending purchase', [PENDING_PURCHASE]],
     ['nothingToRestore', 'another product', [{ ...PURCHASE, productId: 'other' }]],
   ])('returns %s for %s', async (kind, _description, purchases) => {
     const { service, store } = setUpPurchaseService();
