@@ -109,9 +109,4 @@ export default defineConfig(
     ignores: [`${MOBILE_SOURCE}/database/**`, `${MOBILE_SOURCE}/*/database-adapter.ts`],
     rules: { 'no-restricted-imports': ['error', { patterns: ['@nozbe/watermelondb*'] }] },
   },
-  {
-    // Preact uses HTML's attribute names.
-    files: ['apps/server/**/*.tsx'],
-    rules: { 'react/no-unknown-property': 'off' },
-  },
 );

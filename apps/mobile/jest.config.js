@@ -15,7 +15,7 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: ['<rootDir>/test/{acceptance,screens,platform}/**/*.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/test/{acceptance,screens,ui,platform}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

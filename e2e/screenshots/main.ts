@@ -1,27 +1,36 @@
 // Usage: npm run screenshots [-- SCENARIO...]. Without names, it runs every scenario.
-import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { startAppPreview } from '../support/app-preview';
 import { launchBrowser } from '../support/browser';
-import { captureAppScenario, type AppScenario } from './app-scenario';
+import { captureAppScenario } from './app-scenario';
+import { IMPORT } from './app-states/import';
+import { CLOSING, EXPIRY } from './app-states/lifecycle';
+import { EMPTY_STATES, ERRORS, ONBOARDING } from './app-states/onboarding';
+import { EXTREMES, LARGE_WEDDING, TRACKING } from './app-states/tracking';
+import { UNLOCK } from './app-states/unlock';
 import { captureReplyPageScreenshots } from './reply-page';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
+const APP_SCENARIOS = [
+  ONBOARDING,
+  EMPTY_STATES,
+  IMPORT,
+  TRACKING,
+  EXTREMES,
+  LARGE_WEDDING,
+  UNLOCK,
+  CLOSING,
+  EXPIRY,
+  ERRORS,
+];
 
 const requestedNames = process.argv.slice(2);
 const isRequested = (name: string) => requestedNames.length === 0 || requestedNames.includes(name);
 
-/** Every export of every file in `app-states` is a scenario. */
-async function loadAppScenarios() {
-  const fileNames = await readdir(join(import.meta.dirname, 'app-states'));
-  const modules = await Promise.all(fileNames.map((name) => import(`./app-states/${name}`)));
-  return modules.flatMap((module) => Object.values<AppScenario>(module));
-}
-
 const browser = await launchBrowser();
 const preview = await startAppPreview();
 const jobs = [
-  ...(await loadAppScenarios()).map((scenario) => ({
+  ...APP_SCENARIOS.map((scenario) => ({
     name: scenario.name,
     run: () => captureAppScenario(browser, preview, scenario, OUTPUT_DIRECTORY),
   })),

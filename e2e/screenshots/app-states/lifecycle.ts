@@ -30,7 +30,9 @@ export const CLOSING: AppScenario = {
     await captureState('backup');
     await page.getByRole('checkbox').click();
     await pressButton(page, 'Save backup file');
-    await waitForText(page, 'Last backup');
+    await waitForText(page, 'I’ve saved the file');
+    await captureState('backup-unconfirmed');
+    await pressButton(page, 'I’ve saved the file');
     await captureState('backup-saved');
     await pressButton(page, 'Back');
     await captureState('dashboard-change-queued');

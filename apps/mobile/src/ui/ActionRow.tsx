@@ -32,7 +32,12 @@ export function ActionRow({
   const color = kind === 'destructive' ? 'declinedText' : 'text';
   const chevron = kind === 'navigation' && <Icon icon={ChevronRightIcon} size={18} />;
   return (
-    <Touchable aria-busy={isBusy} onPress={() => onPress()}>
+    // Without a label of its own, TalkBack keeps reading a row as "busy" once it has been.
+    <Touchable
+      aria-label={[title, subtitle].filter(Boolean).join(', ')}
+      aria-busy={isBusy}
+      onPress={() => onPress()}
+    >
       <Row
         title={title}
         titleVariant={tone ? 'label' : 'body'}

@@ -5,8 +5,10 @@ import { Text } from './Text';
 import { CONTROL_HEIGHT, SPACING } from './theme';
 import type { TextVariant } from './typography';
 
-/** Below this width, multiplied by the system font scale, `trailing` wraps under the title. */
-const MIN_TITLE_WIDTH = 104;
+/** Returns the width below which `trailing` wraps under the title, at the default text size. */
+function getMinTitleWidth(title: string): number {
+  return title.length > 28 ? 160 : 104;
+}
 
 interface RowProps {
   title: string;
@@ -34,7 +36,7 @@ export function Row({
     <View style={styles.row}>
       {leading}
       <View style={styles.content}>
-        <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={[styles.texts, { flexBasis: getMinTitleWidth(title) * fontScale }]}>
           <Text variant={titleVariant} color={titleColor}>
             {title}
           </Text>

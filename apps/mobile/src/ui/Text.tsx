@@ -1,6 +1,6 @@
 import type { ColorName } from '@rsvp/contract';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme';
 import { TEXT_STYLES, type TextVariant } from './typography';
 
@@ -22,10 +22,17 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useColors();
   const variantStyle = TEXT_STYLES[variant];
+  // Android applies maxFontSizeMultiplier to the font size but not to the line height.
+  const maxScale = Math.max(1, MAX_SCALED_FONT_SIZE / variantStyle.fontSize);
+  const isCapped = props.allowFontScaling !== false && PixelRatio.getFontScale() > maxScale;
+  const cappedStyle = isCapped && {
+    fontSize: variantStyle.fontSize * maxScale,
+    lineHeight: variantStyle.lineHeight * maxScale,
+  };
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
-      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      allowFontScaling={!isCapped}
+      style={[variantStyle, cappedStyle, { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );

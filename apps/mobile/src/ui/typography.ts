@@ -39,5 +39,5 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** Returns a smaller variant for a longer title, so that a user's name fits in a few lines. */
 export function getTitleVariant(title: string): TextVariant {
   if (title.length > 40) return 'heading';
-  return title.length > 18 ? 'headline' : 'title';
+  return title.length > 20 ? 'headline' : 'title';
 }

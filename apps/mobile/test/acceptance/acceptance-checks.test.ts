@@ -251,11 +251,12 @@ describe('9. Edit meals', () => {
     await pressButton('Edit event');
   });
 
-  test('a chosen meal offers Hide in place of Remove', async () => {
+  test('a chosen meal offers Hide but not Remove', async () => {
     await findText('Meal choices');
 
     expect(getButtonLabels(/^(Hide|Remove) (Beef|Risotto)/)).toEqual([
       'Hide Beef',
+      'Hide Risotto',
       'Remove Risotto',
     ]);
   });
@@ -307,6 +308,7 @@ test('12. Restore purchase: a reinstalled app is unlocked', async () => {
 
   await pressButton('Restore purchase');
 
+  await findText('Purchase restored');
   await pressButton('Continue');
   expect(await findText('Unlocked')).toBeOnTheScreen();
 });

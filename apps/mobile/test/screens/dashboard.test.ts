@@ -169,6 +169,19 @@ describe('replies that the couple enters', () => {
     expect(await findLabel('Tom: Beef')).toBeOnTheScreen();
   });
 
+  test('ask before they cover a guest reply that arrived meanwhile', async () => {
+    const phone = await launchWedding({ households: [INVITED_WEBERS] });
+    await openHousehold();
+    await pressButton('Enter their reply');
+    await pressControl('radio', 'No, declined');
+    await replyAsGuest(phone, 'The Webers', BOTH_ATTENDING);
+    await pullToRefresh();
+
+    await pressButton('Save reply');
+
+    expect((await answerDialog(phone, 'Cancel')).title).toBe('They’ve just replied themselves');
+  });
+
   describe('over a guest’s reply, after closing', () => {
     let phone;
 

@@ -10,6 +10,7 @@ import {
   fetchPage,
   findButton,
   findControl,
+  findIdleButton,
   findText,
   getButtonLabels,
   getListItemLabels,
@@ -73,10 +74,21 @@ describe('Share link', () => {
     phone.shareResult = new Promise(() => undefined);
     await shareLink();
     await waitForRecord(phone.sharedTexts);
+    phone.clock.advanceTime(1000);
 
     await pressButton('Share link');
 
     expect(await waitForRecord(phone.sharedTexts, 2)).toEqual(phone.sharedTexts[0]);
+  });
+
+  test('opens one share sheet for a double tap', async () => {
+    await shareLink();
+    await waitForRecord(phone.sharedTexts);
+
+    await pressButton('Share link');
+
+    await findIdleButton('Share link');
+    expect(phone.sharedTexts).toHaveLength(1);
   });
 
   test('uses the saved invitation text, with the link added', async () => {

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { formatCalendarDate, LIGHT_COLORS as COLORS, type Meal } from '@rsvp/contract';
 import type { VNode } from 'preact';
@@ -17,19 +18,21 @@ import { calculateTotals, getMealTally, type Totals } from '../totals';
 import { PrintedSprig, renderDocument } from './render-document';
 
 const STYLESHEET = `
+  @page { @bottom-center { content: counter(page) ' of ' counter(pages); font: 8pt sans-serif; } }
   header { text-align: center; }
   header > * + * { margin-top: 1.5mm; }
   h1 { font-size: 26pt; }
   h2 { font-size: 16pt; margin: 8mm 0 2mm; break-after: avoid; }
   h3 { font-size: 10pt; }
   .line { display: flex; justify-content: space-between; gap: 6mm; }
-  .line > :last-child { text-align: right; flex-shrink: 0; max-width: 50%; }
   .meal, .household { padding: 2mm 0; border-top: 0.5pt solid ${COLORS.border}; break-inside: avoid; }
   .meal { font-size: 11pt; }
   .total { border-top: 1pt solid ${COLORS.text}; }
   .household { display: flex; gap: 6mm; }
   .household h3 { width: 28%; }
   .attendees { flex: 1; }
+  .attendees .line > * { flex: 1; text-align: left; }
+  .attendees .line + .line { margin-top: 0.7mm; }
   .dietary {
     margin-top: 1.5mm;
     padding: 1.5mm 3mm;

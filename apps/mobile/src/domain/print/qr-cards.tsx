@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { formatCalendarDate, LIGHT_COLORS as COLORS, type Guest } from '@rsvp/contract';
 import type { VNode } from 'preact';
@@ -15,7 +16,14 @@ const MAX_NAMES_LENGTH = 130;
 const STYLESHEET = `
   .page { display: flex; flex-wrap: wrap; break-inside: avoid; }
   .page + .page { break-before: page; }
-  .card { width: 50%; height: 86mm; padding: 3mm; outline: 0.25pt dashed ${COLORS.inputBorder}; outline-offset: -0.25pt; }
+  .card {
+    width: 50%;
+    height: 84mm;
+    padding: 3mm;
+    outline: 0.25pt dashed ${COLORS.inputBorder};
+    outline-offset: -0.25pt;
+    break-inside: avoid;
+  }
   .frame {
     height: 100%;
     padding: 3mm 4mm;

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { LIGHT_COLORS as COLORS, SPRIG } from '@rsvp/contract';
 import type { ComponentChildren, VNode } from 'preact';

@@ -14,31 +14,37 @@ import { ErrorScreen } from '../errors/ErrorScreen';
 import { useEvent } from '../session/session-context';
 import { useCurrentTime } from '../shared/use-current-time';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
-import { useBackupAction, useRecoveryCode } from './use-backup';
+import { useBackup, useRecoveryCode } from './use-backup';
 
 function BackupForm({ code }: { code: string }): ReactElement {
   const { lastBackupAt } = useEvent();
   const now = useCurrentTime();
-  const backupAction = useBackupAction();
+  const { shareAction, isAwaitingConfirmation, confirmAction } = useBackup();
   const [isCodeKept, setIsCodeKept] = useState(lastBackupAt !== null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   function submitForm(): void {
     setWasSubmitted(true);
-    if (isCodeKept) backupAction.run();
+    if (isCodeKept) shareAction.run();
   }
 
+  const footer = (
+    <>
+      {isAwaitingConfirmation && (
+        <Button label="I’ve saved the file" icon={CheckIcon} onPress={confirmAction.run} />
+      )}
+      <Button
+        label={isAwaitingConfirmation ? 'Not yet, try again' : 'Save backup file'}
+        icon={ShareIcon}
+        variant={isAwaitingConfirmation ? 'secondary' : 'primary'}
+        isBusy={shareAction.isRunning}
+        onPress={submitForm}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      footer={
-        <Button
-          label="Save backup file"
-          icon={ShareIcon}
-          isBusy={backupAction.isRunning}
-          onPress={submitForm}
-        />
-      }
-    >
+    <Screen footer={footer}>
       <ScrollBody>
         <PageHeading
           title="Back up"
@@ -77,9 +83,10 @@ export function BackupScreen(): ReactElement {
   if (recoveryCode.kind === 'loading') return <Screen />;
   return (
     <ErrorScreen
+      hasHeader
       icon={KeyRoundIcon}
-      title="A backup needs your event’s key"
-      message="This phone can’t find it. An earlier backup brings it back. Until then, you can save your list as a spreadsheet in Settings."
+      title="Your key is missing"
+      message="A backup needs your event’s key, which only an earlier backup can bring back. Until then, you can save your list as a spreadsheet in Settings."
       actionLabel="Restore from a backup"
       onAction={() => router.navigate('/restore-access')}
     />

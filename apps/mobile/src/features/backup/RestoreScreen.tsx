@@ -23,7 +23,7 @@ export function RestoreScreen({ onRestored }: RestoreScreenProps): ReactElement 
         <Button label="Restore" isBusy={restoreAction.isRunning} onPress={restoreAction.run} />
       }
     >
-      <ScrollBody isForm>
+      <ScrollBody isForm submitCount={restoreAction.runCount}>
         <PageHeading
           title="Welcome back"
           subtitle="Restore your list from a backup. Your links keep working, and replies sent since then come back too."

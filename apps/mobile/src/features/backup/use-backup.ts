@@ -22,16 +22,32 @@ export function useRecoveryCode(): RecoveryCodeState {
   return isSecretMissing ? { kind: 'unavailable' } : state;
 }
 
-export function useBackupAction(): Action {
-  const { clock, sharing } = useServices();
-  const { database, syncEngine } = useSession();
+interface Backup {
+  shareAction: Action;
+  /** The share sheet does not report whether the file was saved, so the couple confirms it. */
+  isAwaitingConfirmation: boolean;
+  confirmAction: Action;
+}
 
-  return useAction('The backup wasn’t made', async () => {
+export function useBackup(): Backup {
+  const { clock, haptics, sharing } = useServices();
+  const { database, syncEngine } = useSession();
+  const [isAwaitingConfirmation, setIsAwaitingConfirmation] = useState(false);
+
+  const shareAction = useAction('The backup wasn’t made', async () => {
     // Fetches the latest replies first. Offline, the backup holds what the phone has.
     await syncEngine.requestSync();
     const result = await syncEngine.createBackup();
     if (result.kind !== 'created') throw new Error(`createBackup returned kind ${result.kind}`);
     await sharing.shareFile(result.file);
-    await updateEventPreferences(database, { lastBackupAt: clock.getTime() });
+    setIsAwaitingConfirmation(true);
   });
+
+  const confirmAction = useAction('Your answer wasn’t saved', async () => {
+    await updateEventPreferences(database, { lastBackupAt: clock.getTime() });
+    haptics.notifySuccess();
+    setIsAwaitingConfirmation(false);
+  });
+
+  return { shareAction, isAwaitingConfirmation, confirmAction };
 }

@@ -6,17 +6,19 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScrollBody } from '../../ui/layout/ScrollBody';
 
 interface ErrorScreenProps extends HeroProps {
+  hasHeader?: boolean;
   actionLabel: string;
   onAction: () => void;
 }
 
 export function ErrorScreen({
+  hasHeader = false,
   actionLabel,
   onAction,
   ...heroProps
 }: ErrorScreenProps): ReactElement {
   return (
-    <Screen navigationBar="none">
+    <Screen navigationBar={hasHeader ? 'header' : 'none'}>
       <ScrollBody>
         <EmptyState {...heroProps}>
           <Button label={actionLabel} onPress={onAction} />

@@ -4,10 +4,11 @@ import { CompassIcon } from '../../ui/icons';
 import { useHasEvent } from '../session/session-context';
 import { ErrorScreen } from './ErrorScreen';
 
-export function NotFoundScreen(): ReactElement {
+export function NotFoundScreen({ hasHeader }: { hasHeader?: boolean }): ReactElement {
   const startPath = useHasEvent() ? '/' : '/welcome';
   return (
     <ErrorScreen
+      hasHeader={hasHeader}
       icon={CompassIcon}
       title="There’s nothing here"
       message="This page doesn’t exist, or what it showed has been deleted."

@@ -11,17 +11,15 @@ import { EventFields } from './EventFields';
 import { useEventForm } from './use-event-form';
 
 export function CreateEventScreen(): ReactElement {
-  const { getRandomBytes, haptics } = useServices();
+  const { getRandomBytes } = useServices();
   const { syncEngine } = useSession();
-  const { form, submitAction } = useEventForm(
-    () =>
+  const { form, submitAction } = useEventForm({
+    getInitialValues: () =>
       toEventFormValues({ meals: [{ id: generateId(getRandomBytes), label: '', hidden: false }] }),
+    saveDetails: (details) => syncEngine.createEvent(details).then(() => true),
     // The navigator shows the Dashboard as soon as the event exists.
-    async (details) => {
-      await syncEngine.createEvent(details);
-      haptics.notifySuccess();
-    },
-  );
+    onSaved: () => undefined,
+  });
 
   return (
     <Screen
@@ -29,7 +27,7 @@ export function CreateEventScreen(): ReactElement {
         <Button label="Create event" isBusy={submitAction.isRunning} onPress={submitAction.run} />
       }
     >
-      <ScrollBody isForm>
+      <ScrollBody isForm submitCount={submitAction.runCount}>
         <PageHeading
           title="Your wedding"
           subtitle="Guests see this on their reply page. You can change it at any time."

@@ -5,17 +5,19 @@ import { SwitchRow } from '../../ui/form/SwitchRow';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollBody } from '../../ui/layout/ScrollBody';
 import { EventNotice } from '../event-status/EventNotice';
+import { RestorePendingScreen } from '../event-status/RestorePendingScreen';
+import { useEvent } from '../session/session-context';
 import { EventFields } from './EventFields';
 import { ReplyPageFields } from './ReplyPageFields';
 import { useEventEditor } from './use-event-editor';
 
-export function EditEventScreen(): ReactElement {
+function EditEventForm(): ReactElement {
   const { form, submitAction } = useEventEditor();
   return (
     <Screen
       footer={<Button label="Save" isBusy={submitAction.isRunning} onPress={submitAction.run} />}
     >
-      <ScrollBody isForm>
+      <ScrollBody isForm submitCount={submitAction.runCount}>
         <EventNotice hasActions={false} />
         <form.Field name="listOpen">
           {(field) => (
@@ -38,4 +40,8 @@ export function EditEventScreen(): ReactElement {
       </ScrollBody>
     </Screen>
   );
+}
+
+export function EditEventScreen(): ReactElement {
+  return useEvent().isRestorePending ? <RestorePendingScreen /> : <EditEventForm />;
 }

@@ -30,7 +30,7 @@ export function EventFields({ form }: { form: EventForm }): ReactElement {
         {(field) => (
           <TextField
             label="Event name"
-            placeholder="Your names, for example"
+            placeholder="Nora & Elias, for example"
             value={field.state.value}
             onChangeText={field.handleChange}
             error={field.state.meta.errors[0]}

@@ -15,7 +15,7 @@ import { SplitLine } from '../../ui/layout/SplitLine';
 import { useLayoutAnimation } from '../../ui/motion';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { useTotals } from '../session/session-context';
+import { useHasEvent, useTotals } from '../session/session-context';
 import { createMealRow, type MealRow } from './event-form-values';
 
 const USED_MEAL_HINT = 'A meal that guests have chosen can be renamed or hidden, but not deleted.';
@@ -31,6 +31,7 @@ interface MealsFieldProps {
 export function MealsField({ usedMealIds, ...listProps }: MealsFieldProps): ReactElement {
   const { rows, onChange } = listProps;
   const { getRandomBytes } = useServices();
+  const hasEvent = useHasEvent();
   const totals = useTotals();
   const animateNextLayout = useLayoutAnimation();
   const [isReordering, setIsReordering] = useState(false);
@@ -67,7 +68,7 @@ export function MealsField({ usedMealIds, ...listProps }: MealsFieldProps): Reac
   }
 
   function renderVisibilityButton(row: MealRow): ReactNode {
-    if (!usedMealIds.has(row.id) && !row.hidden) return null;
+    if (!hasEvent) return null;
     const count = getMealCount(totals, row.id);
     const captionLines = [row.hidden && 'Hidden', count > 0 && `${formatNumber(count)} chose this`];
     return (
@@ -111,6 +112,7 @@ export function MealsField({ usedMealIds, ...listProps }: MealsFieldProps): Reac
       maxRowCount={LIMITS.mealCount}
       createRow={() => createMealRow(generateId(getRandomBytes))}
       renderAccessory={isReordering ? renderMoveButtons : renderVisibilityButton}
+      isRowRemovable={(row) => !isReordering && !usedMealIds.has(row.id)}
       isRowMuted={(row) => row.hidden}
     />
   );

@@ -1,6 +1,7 @@
 import { getEventDateRange, LIMITS } from '@rsvp/contract';
 import { useStore } from '@tanstack/react-form';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { ActionRow } from '../../ui/ActionRow';
 import { RowGroup } from '../../ui/Card';
 import { DateField } from '../../ui/form/DateField';
@@ -15,6 +16,7 @@ import type { EventForm } from './use-event-form';
 /** The optional details of the reply page. They stay collapsed until the couple uses one. */
 export function ReplyPageFields({ form }: { form: EventForm }): ReactElement {
   const event = useEvent();
+  const messageRef = useRef<TextInput>(null);
   const eventDate = useStore(form.store, (state) => state.values.date) ?? event.date;
   const [isExpanded, setIsExpanded] = useState(
     Boolean(event.venue || event.replyByDate || event.replyPageMessage),
@@ -45,7 +47,9 @@ export function ReplyPageFields({ form }: { form: EventForm }): ReactElement {
             onChangeText={field.handleChange}
             error={field.state.meta.errors[0]}
             autoCapitalize="words"
-            returnKeyType="done"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => messageRef.current?.focus()}
           />
         )}
       </form.Field>
@@ -83,6 +87,7 @@ export function ReplyPageFields({ form }: { form: EventForm }): ReactElement {
       >
         {(field) => (
           <TextField
+            ref={messageRef}
             label="Message to your guests"
             isOptional
             multiline

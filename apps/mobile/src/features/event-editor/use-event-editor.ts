@@ -1,4 +1,4 @@
-import { REPLY_RETENTION_DAYS, type EventDetails } from '@rsvp/contract';
+import { REPLY_RETENTION_DAYS } from '@rsvp/contract';
 import { router } from 'expo-router';
 import { updateEventDetails } from '../../database/event-repository';
 import { formatCount, selectPlural } from '../../domain/text-format';
@@ -37,25 +37,19 @@ export function useEventEditor(): EditorForm<EventFormValues> {
   const awaitingCount = useTotals().householdCountByStatus.awaiting;
   const handleWriteResult = useWriteResultHandler();
 
-  const editor = useEventForm(
-    () => toEventFormValues(event),
-    async (details: EventDetails): Promise<void> => {
+  return useEventForm({
+    getInitialValues: () => toEventFormValues(event),
+    async saveDetails(details) {
       const isClosing = event.listOpen && !details.listOpen;
-      if (
-        isClosing &&
-        !(await dialogs.requestConfirmation(createCloseConfirmation(awaitingCount)))
-      ) {
-        return;
-      }
+      const confirmation = createCloseConfirmation(awaitingCount);
+      if (isClosing && !(await dialogs.requestConfirmation(confirmation))) return false;
       // The sync that follows pushes the event before it pulls, so it fetches the last replies.
-      const result = await updateEventDetails(database, details, clock.getTime());
-      if (!(await handleWriteResult(result))) return;
-
-      const wantsBackup = isClosing && (await dialogs.requestConfirmation(BACKUP_OFFER));
-      editor.disableDiscardGuard();
-      if (wantsBackup) router.replace('/backup');
+      return handleWriteResult(await updateEventDetails(database, details, clock.getTime()));
+    },
+    async onSaved(values, initialValues) {
+      const wasClosed = initialValues.listOpen && !values.listOpen;
+      if (wasClosed && (await dialogs.requestConfirmation(BACKUP_OFFER))) router.replace('/backup');
       else closeScreen();
     },
-  );
-  return editor;
+  });
 }

@@ -6,16 +6,20 @@ import {
 } from '@rsvp/contract';
 import { getLocalDate } from '../../domain/time-format';
 import { useServices } from '../../services/services-context';
-import { useEditorForm, type EditorForm } from '../shared/use-editor-form';
+import { useEditorForm, type EditorForm, type EditorFormOptions } from '../shared/use-editor-form';
 import { toEventDetails, type EventFormValues } from './event-form-values';
 
 export type EventForm = EditorForm<EventFormValues>['form'];
 
+interface EventFormOptions extends Omit<EditorFormOptions<EventFormValues>, 'saveValues'> {
+  saveDetails: (details: EventDetails) => Promise<boolean>;
+}
+
 /** Calls `saveDetails` with valid input, after a confirmation if the date was moved to the past. */
-export function useEventForm(
-  getInitialValues: () => EventFormValues,
-  saveDetails: (details: EventDetails) => Promise<void>,
-): EditorForm<EventFormValues> {
+export function useEventForm({
+  saveDetails,
+  ...options
+}: EventFormOptions): EditorForm<EventFormValues> {
   const { clock, dialogs } = useServices();
 
   async function confirmDate(date: CalendarDate): Promise<boolean> {
@@ -30,10 +34,12 @@ export function useEventForm(
     });
   }
 
-  return useEditorForm(getInitialValues, async (values, initialValues) => {
-    const details = toEventDetails(values);
-    if (details.date === initialValues.date || (await confirmDate(details.date))) {
-      await saveDetails(details);
-    }
+  return useEditorForm({
+    ...options,
+    async saveValues(values, initialValues) {
+      const details = toEventDetails(values);
+      if (details.date !== initialValues.date && !(await confirmDate(details.date))) return false;
+      return saveDetails(details);
+    },
   });
 }

@@ -34,7 +34,7 @@ const NOTICES: Record<Exclude<EventCondition, 'normal'>, NoticeProps> = {
     icon: KeyRoundIcon,
     title: 'This phone is missing your event’s key',
     message:
-      'That can happen after moving to a new phone. Your list is safe and guests can still reply, but you need a backup to see new replies or send links.',
+      'That can happen after moving to a new phone. Your list is safe and your links still work, but you need a backup to see new replies or send links.',
     actions: [
       { label: 'Restore from a backup', onPress: () => router.navigate('/restore-access') },
     ],

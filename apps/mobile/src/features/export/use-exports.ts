@@ -2,6 +2,7 @@ import { createSeatingFile } from '../../domain/seating-export';
 import { useServices } from '../../services/services-context';
 import { useEvent, useHouseholds, useIsUnlocked, useTotals } from '../session/session-context';
 import { useAction, type Action } from '../shared/use-action';
+import { useStableCallback } from '../shared/use-stable-callback';
 import type { UnlockReason } from '../unlock/unlock-reason';
 import { useUnlockRequest } from '../unlock/use-unlock-request';
 
@@ -20,13 +21,16 @@ export function useExports(): Exports {
   const isUnlocked = useIsUnlocked();
   const requestUnlock = useUnlockRequest();
 
+  // Replies can arrive while the Unlock screen is open.
+  const getLatestHouseholds = useStableCallback(() => households);
+
   async function ensureUnlocked(reason: UnlockReason): Promise<boolean> {
     return isUnlocked || requestUnlock(reason);
   }
 
   const seatingAction = useAction('The seating file wasn’t created', async () => {
     if (!(await ensureUnlocked('seating'))) return;
-    await sharing.shareFile(createSeatingFile(event, households, clock.getTime()));
+    await sharing.shareFile(createSeatingFile(event, getLatestHouseholds(), clock.getTime()));
   });
 
   const catererAction = useAction('The caterer’s sheet wasn’t created', async () => {
@@ -36,7 +40,7 @@ export function useExports(): Exports {
     }
     if (!(await ensureUnlocked('caterer'))) return;
     const { createCatererSheet } = await import('../../domain/print/caterer-sheet');
-    await printing.sharePdf(createCatererSheet(event, households, clock.getTime()));
+    await printing.sharePdf(createCatererSheet(event, getLatestHouseholds(), clock.getTime()));
   });
 
   const spreadsheetAction = useAction('The spreadsheet wasn’t created', async () => {

@@ -8,8 +8,8 @@ import { Button } from '../../ui/Button';
 import { TrashIcon } from '../../ui/icons';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollBody } from '../../ui/layout/ScrollBody';
-import { closeScreen } from '../navigation/navigation';
-import { useSession } from '../session/session-context';
+import { RestorePendingScreen } from '../event-status/RestorePendingScreen';
+import { useEvent, useSession } from '../session/session-context';
 import { useAction } from '../shared/use-action';
 import { useEditorForm } from '../shared/use-editor-form';
 import { useWriteResultHandler } from '../shared/use-write-result';
@@ -31,21 +31,19 @@ function createDeleteConfirmation(household: Household): Confirmation {
   };
 }
 
-export function EditHouseholdScreen({ household }: { household: Household }): ReactElement {
+function EditHouseholdForm({ household }: { household: Household }): ReactElement {
   const { clock, dialogs } = useServices();
   const { database } = useSession();
   const handleWriteResult = useWriteResultHandler();
 
-  const { form, submitAction, disableDiscardGuard } = useEditorForm(
-    () => toHouseholdFormValues(household),
-    async (values) => {
+  const { form, submitAction, disableDiscardGuard } = useEditorForm({
+    getInitialValues: () => toHouseholdFormValues(household),
+    async saveValues(values) {
       const details = toHouseholdDetails(values);
       const result = await updateHousehold(database, household.id, details, clock.getTime());
-      if (!(await handleWriteResult(result))) return;
-      disableDiscardGuard();
-      closeScreen();
+      return handleWriteResult(result);
     },
-  );
+  });
 
   const deleteAction = useAction('This household wasn’t deleted', async () => {
     if (!(await dialogs.requestConfirmation(createDeleteConfirmation(household)))) return;
@@ -58,7 +56,7 @@ export function EditHouseholdScreen({ household }: { household: Household }): Re
     <Screen
       footer={<Button label="Save" isBusy={submitAction.isRunning} onPress={submitAction.run} />}
     >
-      <ScrollBody isForm>
+      <ScrollBody isForm submitCount={submitAction.runCount}>
         <HouseholdFields form={form} />
         <Button
           label="Delete household"
@@ -69,4 +67,9 @@ export function EditHouseholdScreen({ household }: { household: Household }): Re
       </ScrollBody>
     </Screen>
   );
+}
+
+export function EditHouseholdScreen({ household }: { household: Household }): ReactElement {
+  const isReadOnly = useEvent().isRestorePending && household.linkToken !== null;
+  return isReadOnly ? <RestorePendingScreen /> : <EditHouseholdForm household={household} />;
 }

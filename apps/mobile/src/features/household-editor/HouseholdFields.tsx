@@ -13,7 +13,7 @@ import type { EditorForm } from '../shared/use-editor-form';
 import {
   describeMaxParty,
   getGuestErrors,
-  getNextMaxParty,
+  getMaxParty,
   type HouseholdFormValues,
 } from './household-form-values';
 
@@ -24,7 +24,7 @@ export function HouseholdFields({
 }: Pick<EditorForm<HouseholdFormValues>, 'form'>): ReactElement {
   const { getRandomBytes } = useServices();
   const guestsRef = useRef<TextListHandle>(null);
-  const maxPartyDescription = useStore(form.store, (state) => describeMaxParty(state.values));
+  const values = useStore(form.store, (state) => state.values);
 
   return (
     <>
@@ -61,10 +61,7 @@ export function HouseholdFields({
             maxRowCount={LIMITS.guestCount}
             createRow={() => ({ id: generateId(getRandomBytes), text: '' })}
             rows={field.state.value}
-            onChange={(guests) => {
-              form.setFieldValue('maxParty', getNextMaxParty(form.state.values, guests));
-              field.handleChange(guests);
-            }}
+            onChange={field.handleChange}
             errors={field.state.meta.errors[0]}
           />
         )}
@@ -74,11 +71,11 @@ export function HouseholdFields({
           <RowGroup>
             <Row
               title="Maximum party size"
-              subtitle={maxPartyDescription}
+              subtitle={describeMaxParty(values)}
               trailing={
                 <Stepper
                   valueName="maximum party size"
-                  value={field.state.value}
+                  value={getMaxParty(values)}
                   minimum={1}
                   maximum={LIMITS.maxParty}
                   onChange={field.handleChange}

@@ -24,21 +24,26 @@ interface NewHouseholdFormProps {
 }
 
 function NewHouseholdForm({ lastAdded, onAddAnother }: NewHouseholdFormProps): ReactElement {
-  const { clock, getRandomBytes, haptics } = useServices();
+  const { clock, getRandomBytes } = useServices();
   const { database } = useSession();
+  const [id] = useState(() => generateId(getRandomBytes));
   const shouldAddAnotherRef = useRef(false);
 
-  const { form, submitAction, disableDiscardGuard } = useEditorForm<HouseholdFormValues>(
-    () => ({ label: '', guests: [{ id: generateId(getRandomBytes), text: '' }], maxParty: 1 }),
-    async (values) => {
-      const household = { ...toHouseholdDetails(values), id: generateId(getRandomBytes) };
-      await createHouseholds(database, [household], clock.getTime());
-      haptics.notifySuccess();
-      disableDiscardGuard();
-      if (shouldAddAnotherRef.current) onAddAnother(household);
+  const { form, submitAction } = useEditorForm<HouseholdFormValues>({
+    getInitialValues: () => ({
+      label: '',
+      guests: [{ id: generateId(getRandomBytes), text: '' }],
+      maxParty: null,
+    }),
+    async saveValues(values) {
+      await createHouseholds(database, [{ ...toHouseholdDetails(values), id }], clock.getTime());
+      return true;
+    },
+    onSaved({ label }) {
+      if (shouldAddAnotherRef.current) onAddAnother({ id, label });
       else closeScreen();
     },
-  );
+  });
 
   function submitForm({ shouldAddAnother }: { shouldAddAnother: boolean }): void {
     shouldAddAnotherRef.current = shouldAddAnother;
@@ -55,7 +60,7 @@ function NewHouseholdForm({ lastAdded, onAddAnother }: NewHouseholdFormProps): R
         />
       }
     >
-      <ScrollBody isForm>
+      <ScrollBody isForm submitCount={submitAction.runCount}>
         {lastAdded && (
           <Banner tone="success" icon={CheckIcon} text={`Added ${lastAdded.label}`} isAnnounced />
         )}

@@ -6,7 +6,8 @@ import { collectRowErrors, getFilledRows, getLengthError } from '../shared/text-
 export interface HouseholdFormValues {
   label: string;
   guests: TextRow[];
-  maxParty: number;
+  /** Null follows the number of names. */
+  maxParty: number | null;
 }
 
 export function toHouseholdFormValues({
@@ -14,13 +15,21 @@ export function toHouseholdFormValues({
   guests,
   maxParty,
 }: HouseholdDetails): HouseholdFormValues {
-  return { label, guests: guests.map(({ id, name }) => ({ id, text: name })), maxParty };
+  return {
+    label,
+    guests: guests.map(({ id, name }) => ({ id, text: name })),
+    maxParty: maxParty === guests.length ? null : maxParty,
+  };
 }
 
 /** Throws unless `values` have passed the fields' validators. */
 export function toHouseholdDetails(values: HouseholdFormValues): HouseholdDetails {
   const guests = getFilledRows(values.guests).map(({ id, text }) => ({ id, name: text }));
-  return householdDetailsSchema.parse({ ...values, guests });
+  return householdDetailsSchema.parse({
+    label: values.label,
+    guests,
+    maxParty: getMaxParty(values),
+  });
 }
 
 export function getGuestErrors(rows: readonly TextRow[]): ErrorsByRowId | undefined {
@@ -36,16 +45,13 @@ function countGuests(rows: readonly TextRow[]): number {
   return Math.max(1, getFilledRows(rows).length);
 }
 
-/** `maxParty` follows the number of names while the two are equal. */
-export function getNextMaxParty(
-  values: HouseholdFormValues,
-  nextGuests: readonly TextRow[],
-): number {
-  return values.maxParty === countGuests(values.guests) ? countGuests(nextGuests) : values.maxParty;
+export function getMaxParty(values: HouseholdFormValues): number {
+  return values.maxParty ?? countGuests(values.guests);
 }
 
-export function describeMaxParty({ guests, maxParty }: HouseholdFormValues): string {
-  const guestCount = countGuests(guests);
+export function describeMaxParty(values: HouseholdFormValues): string {
+  const maxParty = getMaxParty(values);
+  const guestCount = countGuests(values.guests);
   if (maxParty > guestCount) return `Includes ${formatCount(maxParty - guestCount, 'plus-one')}`;
   if (maxParty < guestCount) return `Only ${maxParty} of the ${guestCount} can come`;
   return 'No plus-ones';

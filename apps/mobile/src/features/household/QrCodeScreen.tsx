@@ -20,7 +20,7 @@ import { useEvent } from '../session/session-context';
 export function QrCodeScreen({ household }: { household: Household }): ReactElement {
   const { serverUrl } = useServices();
   const event = useEvent();
-  if (!household.linkPublished) return <NotFoundScreen />;
+  if (!household.linkPublished) return <NotFoundScreen hasHeader />;
 
   const { viewBox, path } = createQrCode(getHouseholdLink(serverUrl, household).link);
   return (

@@ -9,7 +9,6 @@ import {
   type MessageKind,
 } from '../../domain/messages';
 import { formatList } from '../../domain/text-format';
-import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { TextField } from '../../ui/form/TextField';
@@ -17,7 +16,6 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScrollBody } from '../../ui/layout/ScrollBody';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { TextButton } from '../../ui/TextButton';
-import { closeScreen } from '../navigation/navigation';
 import { useEvent, useHouseholds, useSession } from '../session/session-context';
 import { getLengthError } from '../shared/text-validation';
 import { useEditorForm } from '../shared/use-editor-form';
@@ -26,22 +24,19 @@ import { MessagePreview } from './MessagePreview';
 const HINT = `${formatList(PLACEHOLDERS)} are filled in for each household. Their link is always included.`;
 
 export function MessageEditorScreen({ kind }: { kind: MessageKind }): ReactElement {
-  const { haptics } = useServices();
   const { database } = useSession();
   const event = useEvent();
   const [exampleHousehold] = useHouseholds();
   const defaultTemplate = DEFAULT_TEMPLATES[kind];
 
-  const { form, submitAction, disableDiscardGuard } = useEditorForm(
-    () => ({ template: getTemplate(event, kind) }),
-    async ({ template }) => {
+  const { form, submitAction } = useEditorForm({
+    getInitialValues: () => ({ template: getTemplate(event, kind) }),
+    async saveValues({ template }) {
       const savedTemplate = template === defaultTemplate ? null : normalizeText(template);
       await updateEventPreferences(database, { [`${kind}Template`]: savedTemplate });
-      haptics.notifySuccess();
-      disableDiscardGuard();
-      closeScreen();
+      return true;
     },
-  );
+  });
 
   return (
     <Screen
@@ -52,7 +47,7 @@ export function MessageEditorScreen({ kind }: { kind: MessageKind }): ReactEleme
         validators={{ onDynamic: ({ value }) => getLengthError(value, MAX_TEMPLATE_LENGTH) }}
       >
         {(field) => (
-          <ScrollBody isForm>
+          <ScrollBody isForm submitCount={submitAction.runCount}>
             <TextField
               label="Your message"
               labelAccessory={

@@ -18,7 +18,7 @@ export function ReplyEditorScreen({ household }: { household: Household }): Reac
     <Screen
       footer={<Button label="Save reply" isBusy={saveAction.isRunning} onPress={saveAction.run} />}
     >
-      <ScrollBody isForm>
+      <ScrollBody isForm submitCount={saveAction.runCount}>
         <PageHeading
           title={household.label}
           subtitle="This stays on your phone, and counts until they send a new reply themselves."

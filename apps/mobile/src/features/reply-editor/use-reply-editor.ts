@@ -9,12 +9,21 @@ import {
 import { useState } from 'react';
 import { saveEnteredReply } from '../../database/reply-repository';
 import { getEffectiveReply, getRetainedDietary, type Household } from '../../domain/household';
+import type { Confirmation } from '../../services/dialogs';
 import { useServices } from '../../services/services-context';
 import { closeScreen } from '../navigation/navigation';
 import { useEvent, useSession } from '../session/session-context';
 import { useAction, type Action } from '../shared/use-action';
 import { useDiscardGuard } from '../shared/use-discard-guard';
 import { getReplyErrorMessages, type ReplyErrorMessages } from './reply-error-messages';
+
+const NEWER_REPLY_CONFIRMATION: Confirmation = {
+  title: 'They’ve just replied themselves',
+  message: 'Yours would count instead of theirs, including any allergy that they mentioned.',
+  confirmLabel: 'Save mine',
+  cancelLabel: 'Cancel',
+  isDestructive: true,
+};
 
 export interface ReplyEditor {
   draft: ReplyDraft;
@@ -39,7 +48,7 @@ function getVisibleSlots(slots: AttendeeSlot[], { attendeeKeys }: ReplyDraft): A
 }
 
 export function useReplyEditor(household: Household): ReplyEditor {
-  const { clock, haptics } = useServices();
+  const { clock, dialogs, haptics } = useServices();
   const { database } = useSession();
   const { meals } = useEvent();
   const context: ReplyContext = {
@@ -49,6 +58,7 @@ export function useReplyEditor(household: Household): ReplyEditor {
   };
 
   const [initialDraft] = useState(() => createInitialDraft(household, context));
+  const [initialGuestReplyTime] = useState(household.guestReply?.updatedAt);
   const [draft, setDraft] = useState(initialDraft);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const disableDiscardGuard = useDiscardGuard(draft !== initialDraft);
@@ -57,6 +67,8 @@ export function useReplyEditor(household: Household): ReplyEditor {
   const saveAction = useAction('This reply wasn’t saved', async () => {
     setWasSubmitted(true);
     if (result.kind === 'invalid') return;
+    const hasNewerReply = household.guestReply?.updatedAt !== initialGuestReplyTime;
+    if (hasNewerReply && !(await dialogs.requestConfirmation(NEWER_REPLY_CONFIRMATION))) return;
     await saveEnteredReply(database, household.id, result.reply, clock.getTime());
     haptics.notifySuccess();
     disableDiscardGuard();

@@ -36,8 +36,8 @@ export function RemindersEmptyState(): ReactElement {
     return (
       <EmptyState
         icon={BellIcon}
-        title="A gentle nudge, in one tap"
-        message="See who hasn’t replied and send each household a reminder with its own link. Reminders are part of the one-time unlock."
+        title="A gentle nudge"
+        message="See who hasn’t replied and remind each household in one tap. It’s part of the one-time unlock."
       >
         <Button
           label="Unlock reminders"

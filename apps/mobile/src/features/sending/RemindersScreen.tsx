@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useNavigationState } from 'expo-router/react-navigation';
+import type { ReactElement } from 'react';
 import type { Household } from '../../domain/household';
 import { getReminderRecipients } from '../../domain/recipients';
 import { formatCount, selectPlural } from '../../domain/text-format';
@@ -32,12 +32,11 @@ export function RemindersScreen(): ReactElement {
   const isUnlocked = useIsUnlocked();
   const { serverState } = useEvent();
   const recipients = getReminderRecipients(useHouseholds());
-  // A tab stays mounted. Leaving it remounts the list, which sorts the rows for the next visit.
-  const [blurCount, setBlurCount] = useState(0);
-  useFocusEffect(useCallback(() => () => setBlurCount((count) => count + 1), []));
+  // A tab stays mounted. Switching tabs remounts the list, which sorts the rows for the next visit.
+  const activeTabIndex = useNavigationState((state) => state.index);
 
   if (isUnlocked && serverState === 'active' && recipients.length > 0) {
-    return <ReminderList key={blurCount} recipients={recipients} />;
+    return <ReminderList key={activeTabIndex} recipients={recipients} />;
   }
   return (
     <Screen navigationBar="tabBar">

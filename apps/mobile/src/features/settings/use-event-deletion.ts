@@ -5,7 +5,7 @@ import { useAction, type Action } from '../shared/use-action';
 
 /** The navigator shows Welcome as soon as the event is gone. */
 export function useEventDeletion(): Action {
-  const { dialogs } = useServices();
+  const { dialogs, sharing } = useServices();
   const { syncEngine } = useSession();
   const event = useEvent();
   const isUnlocked = useIsUnlocked();
@@ -31,6 +31,7 @@ export function useEventDeletion(): Action {
     });
     if (!isConfirmed) return;
 
+    sharing.deleteTemporaryFiles();
     const result = await syncEngine.deleteEvent();
     if (result.kind === 'secretMissing') await offerLocalDeletion();
     if (result.kind === 'offline') {

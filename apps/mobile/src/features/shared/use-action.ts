@@ -4,6 +4,7 @@ import { useServices } from '../../services/services-context';
 export interface Action<Parameters extends unknown[] = []> {
   run: (...parameters: Parameters) => void;
   isRunning: boolean;
+  runCount: number;
 }
 
 /** Runs `perform` once at a time, so a double tap acts once, and reports a rejection in a dialog. */
@@ -13,6 +14,7 @@ export function useAction<Parameters extends unknown[]>(
 ): Action<Parameters> {
   const showFailure = useFailureDialog();
   const [isRunning, setIsRunning] = useState(false);
+  const [runCount, setRunCount] = useState(0);
   // A second tap can arrive before `isRunning` has rendered.
   const isRunningRef = useRef(false);
 
@@ -20,6 +22,7 @@ export function useAction<Parameters extends unknown[]>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
+    setRunCount((count) => count + 1);
     void perform(...parameters)
       .catch(() => showFailure(failureTitle))
       .finally(() => {
@@ -28,7 +31,7 @@ export function useAction<Parameters extends unknown[]>(
       });
   }
 
-  return { run, isRunning };
+  return { run, isRunning, runCount };
 }
 
 /** For a failure of the device itself: storage, the secret store or a system sheet. */

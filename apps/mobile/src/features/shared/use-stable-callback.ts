@@ -1,9 +1,9 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-/** Returns a function of constant identity that calls the latest `callback`, for memoized rows. */
-export function useStableCallback<Parameters extends unknown[]>(
-  callback: (...parameters: Parameters) => void,
-): (...parameters: Parameters) => void {
+/** Returns a function of constant identity that calls the latest `callback`. */
+export function useStableCallback<Parameters extends unknown[], Result>(
+  callback: (...parameters: Parameters) => Result,
+): (...parameters: Parameters) => Result {
   const callbackRef = useRef(callback);
   useLayoutEffect(() => {
     callbackRef.current = callback;

@@ -1,3 +1,4 @@
+import type { WriteResult } from '../../database/write-result';
 import type { DialogMessage } from '../../services/dialogs';
 import { useServices } from '../../services/services-context';
 import { useSession } from '../session/session-context';
@@ -9,19 +10,13 @@ export const READ_ONLY_MESSAGE: DialogMessage = {
 };
 
 /** Returns a function that pushes a saved edit or explains a refused one. True means saved. */
-export function useWriteResultHandler(): (result: {
-  kind: 'saved' | 'readOnly';
-}) => Promise<boolean> {
-  const { dialogs, haptics } = useServices();
+export function useWriteResultHandler(): (result: WriteResult) => Promise<boolean> {
+  const { dialogs } = useServices();
   const { syncEngine } = useSession();
 
   return async function handleWriteResult(result) {
     void syncEngine.requestSync();
-    if (result.kind === 'readOnly') {
-      await dialogs.showMessage(READ_ONLY_MESSAGE);
-      return false;
-    }
-    haptics.notifySuccess();
-    return true;
+    if (result.kind === 'readOnly') await dialogs.showMessage(READ_ONLY_MESSAGE);
+    return result.kind === 'saved';
   };
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { useIsUnlocked } from '../session/session-context';
 import { openUnlock, type UnlockReason } from './unlock-reason';
@@ -8,20 +8,21 @@ const MODAL_DISMISSAL_MS = 700;
 
 /**
  * Returns a function that opens the Unlock screen. Its promise resolves when the couple is back,
- * to whether the app is unlocked, so that the caller continues with what they were doing.
+ * to whether the caller should continue with what they were doing.
  */
 export function useUnlockRequest(): (reason: UnlockReason) => Promise<boolean> {
   const isUnlocked = useIsUnlocked();
-  const resolveRef = useRef<(isUnlocked: boolean) => void>(null);
+  const navigation = useNavigation();
+  const resolveRef = useRef<(shouldContinue: boolean) => void>(null);
 
   useFocusEffect(
     useCallback(() => {
       const resolve = resolveRef.current;
       resolveRef.current = null;
       if (resolve === null) return;
-      if (isUnlocked) setTimeout(() => resolve(true), MODAL_DISMISSAL_MS);
+      if (isUnlocked) setTimeout(() => resolve(navigation.isFocused()), MODAL_DISMISSAL_MS);
       else resolve(false);
-    }, [isUnlocked]),
+    }, [isUnlocked, navigation]),
   );
 
   return (reason) =>

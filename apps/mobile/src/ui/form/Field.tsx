@@ -38,7 +38,7 @@ export function Field({
       </SplitLine>
       {children}
       <FieldError message={error} />
-      {hint !== undefined && (
+      {hint !== undefined && error === undefined && (
         <Text variant="caption" color="textSecondary">
           {hint}
         </Text>

@@ -1,22 +1,22 @@
-import { useContext, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
 import { CircleAlertIcon } from '../icons';
-import { ScrollIntoViewContext } from '../layout/scroll-into-view';
+import { ScrollIntoViewContext, SubmitCountContext } from '../layout/scroll-into-view';
 import { Text } from '../Text';
 import { SPACING } from '../theme';
-import { useAnnouncement } from '../use-announcement';
 
-/** Scrolls into view and is announced when it appears. */
+/** When errors appear, and on each later submit, the first scrolls into view and is announced. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   const viewRef = useRef<View>(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
+  const submitCount = useContext(SubmitCountContext);
   const isVisible = message !== undefined;
 
-  useAnnouncement(message);
-  useEffect(() => {
-    if (isVisible) scrollIntoView(viewRef);
-  }, [isVisible, scrollIntoView]);
+  const revealError = useEffectEvent(() => {
+    if (isVisible && scrollIntoView(viewRef)) AccessibilityInfo.announceForAccessibility(message);
+  });
+  useEffect(() => revealError(), [isVisible, submitCount]);
 
   if (!isVisible) return null;
   return (

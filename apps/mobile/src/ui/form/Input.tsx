@@ -28,6 +28,8 @@ export function Input({ isInvalid, isMuted, accessory, ...props }: InputProps): 
   return (
     <View
       ref={boxRef}
+      // A multiline input grows while the user types.
+      onLayout={() => isFocused && scrollIntoView(boxRef)}
       style={[inputStyles.box, isFocused && inputStyles.focused, isInvalid && inputStyles.invalid]}
     >
       <TextInput
@@ -39,7 +41,6 @@ export function Input({ isInvalid, isMuted, accessory, ...props }: InputProps): 
         style={[
           styles.input,
           props.multiline && styles.multiline,
-          Boolean(accessory) && styles.beforeAccessory,
           { color: isMuted ? colors.textSecondary : colors.text },
         ]}
         {...props}
@@ -62,5 +63,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 112, maxHeight: 200, textAlignVertical: 'top' },
-  beforeAccessory: { paddingRight: SPACING.xs },
 });

@@ -38,8 +38,9 @@ interface TextListFieldProps<Row extends TextRow> extends Omit<FieldProps, 'erro
   addLabel: string;
   errors?: ErrorsByRowId;
   inputProps?: TextInputProps;
-  /** Replaces the row's Remove button, unless it returns null. */
+  /** Stands before the row's Remove button. */
   renderAccessory?: (row: Row, index: number) => ReactNode;
+  isRowRemovable?: (row: Row) => boolean;
   isRowMuted?: (row: Row) => boolean;
 }
 
@@ -55,6 +56,7 @@ export function TextListField<Row extends TextRow>({
   errors,
   inputProps,
   renderAccessory,
+  isRowRemovable = () => true,
   isRowMuted,
   ...fieldProps
 }: TextListFieldProps<Row>): ReactElement {
@@ -87,7 +89,7 @@ export function TextListField<Row extends TextRow>({
   }
 
   function renderRemoveButton(row: Row, index: number): ReactNode {
-    if (rows.length === 1) return null;
+    if (rows.length === 1 || !isRowRemovable(row)) return null;
     return (
       <IconButton
         icon={CircleMinusIcon}
@@ -117,7 +119,12 @@ export function TextListField<Row extends TextRow>({
             onSubmitEditing={() => focusNextRow(row, index)}
             isInvalid={errors?.[row.id] !== undefined}
             isMuted={isRowMuted?.(row)}
-            accessory={renderAccessory?.(row, index) ?? renderRemoveButton(row, index)}
+            accessory={
+              <>
+                {renderAccessory?.(row, index)}
+                {renderRemoveButton(row, index)}
+              </>
+            }
           />
           <FieldError message={errors?.[row.id]} />
         </View>

@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, SPACING } from '../theme';
 
@@ -28,17 +28,25 @@ export function Screen({ navigationBar = 'header', footer, children }: ScreenPro
       style={[styles.screen, safeAreaPadding]}
       onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
     >
-      {/* A stack screen ends at the window's bottom edge, so the difference in height is the
+      {/* A screen with a header ends at the window's bottom edge, so the difference in height is the
           distance to its top: the header, and on iOS the gap above a modal sheet. Android needs
           `padding` too, because edge-to-edge mode disables adjustResize. */}
       <KeyboardAvoidingView
-        enabled={navigationBar !== 'tabBar'}
         behavior="padding"
-        keyboardVerticalOffset={windowHeight - screenHeight}
+        keyboardVerticalOffset={navigationBar === 'header' ? windowHeight - screenHeight : 0}
         style={styles.body}
       >
         {children}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+          >
+            {footer}
+          </ScrollView>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -47,5 +55,11 @@ export function Screen({ navigationBar = 'header', footer, children }: ScreenPro
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.md },
+  // The footer scrolls only where very large text would leave no room for the body.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  footerContent: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: SPACING.md,
+  },
 }));

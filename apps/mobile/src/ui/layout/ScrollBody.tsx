@@ -1,14 +1,21 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { SPACING } from '../theme';
-import { ScrollIntoViewContext, useScrollController } from './scroll-into-view';
+import { ScrollIntoViewContext, SubmitCountContext, useScrollController } from './scroll-into-view';
 
 interface ScrollBodyProps extends Pick<ScrollViewProps, 'children' | 'refreshControl'> {
   /** A form has more space between its children. */
   isForm?: boolean;
+  /** How often the form has been submitted. */
+  submitCount?: number;
 }
 
-export function ScrollBody({ isForm, refreshControl, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({
+  isForm,
+  submitCount = 0,
+  refreshControl,
+  children,
+}: ScrollBodyProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const { scrollIntoView, scrollViewProps } = useScrollController(scrollViewRef, contentRef);
@@ -22,7 +29,9 @@ export function ScrollBody({ isForm, refreshControl, children }: ScrollBodyProps
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, isForm && styles.form]}>
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        <ScrollIntoViewContext value={scrollIntoView}>
+          <SubmitCountContext value={submitCount}>{children}</SubmitCountContext>
+        </ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

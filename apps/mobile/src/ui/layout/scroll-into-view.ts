@@ -5,10 +5,14 @@ import type { ScrollView, ScrollViewProps, View } from 'react-native';
 const TOP_MARGIN = 96;
 const BOTTOM_MARGIN = 16;
 
-export type ScrollIntoView = (view: RefObject<View | null>) => void;
+/** Of the requests in one frame only the first is served. Returns whether this is that one. */
+type ScrollIntoView = (view: RefObject<View | null>) => boolean;
 
 /** Provided by `ScrollBody`. Outside one there is nothing to scroll. */
-export const ScrollIntoViewContext = createContext<ScrollIntoView>(() => undefined);
+export const ScrollIntoViewContext = createContext<ScrollIntoView>(() => true);
+
+/** Provided by `ScrollBody`. Each change reveals the first field error again. */
+export const SubmitCountContext = createContext(0);
 
 interface VerticalRange {
   top: number;
@@ -44,13 +48,13 @@ export function useScrollController(
     });
   }, [contentRef, scrollViewRef]);
 
-  // Of the requests in one frame the first wins, which for field errors is the topmost.
   const scrollIntoView = useCallback<ScrollIntoView>(
     (view) => {
-      if (isScrollScheduledRef.current) return;
+      if (isScrollScheduledRef.current) return false;
       isScrollScheduledRef.current = true;
       targetRef.current = view;
       requestAnimationFrame(scrollToTarget);
+      return true;
     },
     [scrollToTarget],
   );
