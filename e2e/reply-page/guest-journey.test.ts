@@ -9,21 +9,28 @@ import { fillForm, openInvitation, selectAttending, submitForm } from './guest-a
 
 let browser: Browser;
 let server: TestServer;
+let sharedPage: Page;
+
+/** Returns a page in a new browser context, whose cache is empty. */
+function createPage(contextOptions?: BrowserContextOptions) {
+  return browser.newPage({ locale: 'en-US', reducedMotion: 'reduce', ...contextOptions });
+}
 
 beforeAll(async () => {
   [browser, server] = await Promise.all([launchBrowser(), startTestServer()]);
+  sharedPage = await createPage();
 });
 afterAll(() => Promise.all([browser.close(), server.close()]));
 
-/** Opens an invitation in a browser context with an empty cache. */
-async function openPage(options?: InvitationOptions, contextOptions?: BrowserContextOptions) {
-  const page = await browser.newPage({
-    locale: 'en-US',
-    reducedMotion: 'reduce',
-    ...contextOptions,
-  });
-  onTestFinished(() => page.close());
+/** Opens a new invitation. The pages store nothing in the browser, so tests can share one. */
+async function openPage(options?: InvitationOptions, page = sharedPage) {
   return { page, ...(await openInvitation(page, server, options)) };
+}
+
+async function emulateTimeZone(timezoneId: string) {
+  const session = await sharedPage.context().newCDPSession(sharedPage);
+  onTestFinished(() => session.detach());
+  await session.send('Emulation.setTimezoneOverride', { timezoneId });
 }
 
 /** Generated content is not in the DOM, so the count is read from the accessibility tree. */
@@ -35,7 +42,9 @@ async function getAttendeeCount(page: Page) {
 
 describe('replying', () => {
   test('a guest replies with JavaScript disabled', async () => {
-    const { page, getSavedReply } = await openPage({}, { javaScriptEnabled: false });
+    const page = await createPage({ javaScriptEnabled: false });
+    onTestFinished(() => page.close());
+    const { getSavedReply } = await openPage({}, page);
 
     await fillForm(page);
     await submitForm(page);
@@ -147,8 +156,13 @@ describe('a first visit', () => {
   test.each(['Etc/GMT+12', 'Europe/Berlin', 'Pacific/Kiritimati'])(
     'shows the chosen date in %s',
     async (timezoneId) => {
-      const { page } = await openPage({ event: { date: '2025-09-13' } }, { timezoneId });
+      await emulateTimeZone(timezoneId);
 
+      const { page } = await openPage({ event: { date: '2025-09-13' } });
+
+      expect(await page.evaluate('Intl.DateTimeFormat().resolvedOptions().timeZone')).toBe(
+        timezoneId,
+      );
       expect(await page.locator('time').innerText()).toBe('13 September 2025');
     },
   );
@@ -167,24 +181,30 @@ describe('a first visit', () => {
     ['a typical invitation', TYPICAL_INVITATION],
     ['the largest invitation', LARGEST_INVITATION],
   ])('to %s', (_description, options) => {
-    async function countTransferredBytes(urlPattern: RegExp) {
-      const { page } = await openPage(options);
-      const entries = await page.evaluate(async () => {
+    let entries: PerformanceResourceTiming[];
+
+    beforeAll(async () => {
+      const { page } = await openPage(options, await createPage());
+      entries = await page.evaluate(async () => {
         await document.fonts.ready;
         return performance.getEntries().map((entry) => entry.toJSON());
       });
+      await page.close();
+    });
+
+    function countTransferredBytes(urlPattern: RegExp) {
       return entries
         .filter((entry) => urlPattern.test(entry.name))
         .map((entry) => entry.transferSize)
         .reduce((total, byteCount) => total + byteCount);
     }
 
-    test('transfers at most 14 KB of markup with its stylesheet', async () => {
-      expect(await countTransferredBytes(/\/r\/|\.css$/)).toBeLessThanOrEqual(14_000);
+    test('transfers at most 14 KB of markup with its stylesheet', () => {
+      expect(countTransferredBytes(/\/r\/|\.css$/)).toBeLessThanOrEqual(14_000);
     });
 
-    test('transfers at most 70 KB in total', async () => {
-      expect(await countTransferredBytes(/^http/)).toBeLessThanOrEqual(70_000);
+    test('transfers at most 70 KB in total', () => {
+      expect(countTransferredBytes(/^http/)).toBeLessThanOrEqual(70_000);
     });
   });
 });

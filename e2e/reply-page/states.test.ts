@@ -1,11 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Browser, Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import type { TestServer } from '../../apps/server/test/support/test-server';
 import { launchBrowser } from '../support/browser';
+import { findWcagViolations, injectAxe } from './accessibility';
 import { openState, REPLY_PAGE_STATES, startReplyPageServer } from './states';
 
-const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SMALL_PHONE = { width: 320, height: 568 };
 /** The CSS pixels of a 390 x 844 phone at 200% zoom. */
 const ZOOMED_PHONE = { width: 195, height: 422 };
@@ -31,12 +30,21 @@ function getHorizontalOverflow() {
   return page.locator('html').evaluate((root) => root.scrollWidth - root.clientWidth);
 }
 
+test('the WCAG check reports a violation', async () => {
+  await page.goto(`${server.url}/r/invalid`);
+  await page.locator('html').evaluate((root) => root.removeAttribute('lang'));
+  await injectAxe(page);
+
+  expect(await findWcagViolations(page)).toMatchObject([{ id: 'html-has-lang' }]);
+});
+
 describe.each(REPLY_PAGE_STATES)('$name', (state) => {
   beforeAll(async () => {
     requestedOrigins.clear();
     policyViolations.clear();
     await page.setViewportSize(SMALL_PHONE);
     await openState(page, server, state);
+    await injectAxe(page);
   });
 
   test('shows its text', async () => {
@@ -58,14 +66,7 @@ describe.each(REPLY_PAGE_STATES)('$name', (state) => {
   test.each(['light', 'dark'] as const)('meets WCAG 2.2 AA in %s mode', async (colorScheme) => {
     await page.emulateMedia({ colorScheme });
 
-    // Legacy mode skips the extra page that axe opens to support frames.
-    const results = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .withTags(WCAG_22_AA_TAGS)
-      .analyze();
-
-    expect(results.violations).toEqual([]);
+    expect(await findWcagViolations(page)).toEqual([]);
   });
 
   test.each([SMALL_PHONE, ZOOMED_PHONE])('fits a width of $width px', async (viewport) => {

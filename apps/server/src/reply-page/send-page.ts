@@ -1,8 +1,7 @@
 import { gzipSync } from 'node:zlib';
+import type { SafeHtml } from '@remix-run/html-template';
 import type { FastifyReply } from 'fastify';
 import Negotiator from 'negotiator';
-import type { VNode } from 'preact';
-import { renderToString } from 'preact-render-to-string';
 
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
@@ -26,8 +25,8 @@ export const PRIVATE_RESPONSE_HEADERS = {
 /** A shorter page fits TCP's initial congestion window, so compressing it saves no round trip. */
 const MAX_UNCOMPRESSED_LENGTH = 8000;
 
-export function sendPage(reply: FastifyReply, statusCode: number, page: VNode): FastifyReply {
-  const html = `<!doctype html>${renderToString(page)}`;
+export function sendPage(reply: FastifyReply, statusCode: number, page: SafeHtml): FastifyReply {
+  const html = page.toString();
   reply.code(statusCode).headers(PRIVATE_RESPONSE_HEADERS).type('text/html; charset=utf-8');
 
   const isLarge = html.length > MAX_UNCOMPRESSED_LENGTH;

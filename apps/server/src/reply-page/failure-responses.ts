@@ -1,9 +1,8 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailableError, RETRY_AFTER_SECONDS } from '../database/errors';
 import type { FormFields } from './form-fields';
 import { getPageContext } from './page-context';
-import { FailurePage, type Failure } from './pages/FailurePage';
+import { renderFailurePage, type Failure } from './pages/failure-page';
 import { sendPage } from './send-page';
 
 function sendFailurePage(
@@ -13,11 +12,7 @@ function sendFailurePage(
   submittedFields?: FormFields,
 ): FastifyReply {
   const context = getPageContext(reply.request);
-  return sendPage(
-    reply,
-    statusCode,
-    <FailurePage context={context} failure={failure} submittedFields={submittedFields} />,
-  );
+  return sendPage(reply, statusCode, renderFailurePage(context, failure, submittedFields));
 }
 
 /** The page is identical for a malformed, an unknown and a revoked token. */

@@ -1,4 +1,3 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { AppDependencies } from '../app-dependencies';
 import type { Invitation } from '../database/invitations';
@@ -9,10 +8,10 @@ import { parseReplyDraft, type FormFields } from './form-fields';
 import { createFormState } from './form-state';
 import { getPageContext, type PageContext } from './page-context';
 import { getInvitationUrl } from './page-urls';
-import { FormPage } from './pages/FormPage';
-import { PrivacyPage } from './pages/PrivacyPage';
-import { RejectedReplyPage } from './pages/RejectedReplyPage';
-import { SummaryPage } from './pages/SummaryPage';
+import { renderFormPage } from './pages/form-page';
+import { renderPrivacyPage } from './pages/privacy-page';
+import { renderRejectedReplyPage } from './pages/rejected-reply-page';
+import { renderSummaryPage } from './pages/summary-page';
 import { PRIVATE_RESPONSE_HEADERS, sendPage } from './send-page';
 
 export interface SubmissionRoute {
@@ -26,9 +25,9 @@ export function sendInvitationPage(
 ): FastifyReply {
   if (invitation.event.listOpen && (invitation.reply === null || context.isEditing)) {
     const form = createFormState(invitation, context.texts);
-    return sendPage(reply, 200, <FormPage context={context} form={form} />);
+    return sendPage(reply, 200, renderFormPage(context, form));
   }
-  return sendPage(reply, 200, <SummaryPage context={context} invitation={invitation} />);
+  return sendPage(reply, 200, renderSummaryPage(context, invitation));
 }
 
 export function sendPrivacyPage(
@@ -36,7 +35,7 @@ export function sendPrivacyPage(
   invitation: Invitation,
   context: PageContext,
 ): FastifyReply {
-  return sendPage(reply, 200, <PrivacyPage context={context} invitation={invitation} />);
+  return sendPage(reply, 200, renderPrivacyPage(context, invitation));
 }
 
 export function sendCalendarFile(
@@ -68,12 +67,12 @@ export async function handleSubmission(
       return sendInvalidLinkPage(reply);
     case 'closed': {
       const form = createFormState(result.invitation, context.texts, { draft, errors: [] });
-      return sendPage(reply, 409, <RejectedReplyPage context={context} form={form} />);
+      return sendPage(reply, 409, renderRejectedReplyPage(context, form));
     }
     case 'invalid': {
       const { invitation, errors } = result;
       const form = createFormState(invitation, context.texts, { draft, errors });
-      return sendPage(reply, 422, <FormPage context={context} form={form} />);
+      return sendPage(reply, 422, renderFormPage(context, form));
     }
   }
 }
