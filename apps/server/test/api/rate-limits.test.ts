@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@rsvp/contract';
 import type { InjectOptions } from 'fastify';
 import { pino } from 'pino';
 import { afterAll, expect, test } from 'vitest';
 import { createApp } from '../../src/app';
 import { systemClock } from '../../src/clock';
 import { parseConfig } from '../../src/config';
-import { createEvent } from '../support/records';
+import { registerEvent } from '../support/app-client';
+import { createEvent, createInvite, generateToken } from '../support/records';
 import { startTestServer } from '../support/test-server';
 
-const { database, databaseUrl, close } = await startTestServer();
+const { url, database, databaseUrl, close } = await startTestServer();
 afterAll(close);
 
 const REGISTRATION: InjectOptions = { method: 'POST', url: '/events', body: createEvent() };
@@ -74,6 +76,25 @@ test('the other app routes share one limit', async () => {
   const response = await app.inject(`/events/${randomUUID()}/replies`);
 
   expect(response.statusCode).toBe(429);
+});
+
+test('the default limit admits the last of 2,000 invites', async () => {
+  const app = createLimitedApp();
+  const { adminSecret } = await registerEvent({ url });
+  const publication: InjectOptions = { method: 'PUT', url: `/invites/${generateToken()}` };
+  // A request without a secret counts towards the limit too, and needs no transaction.
+  for (let count = 1; count < LIMITS.activeInvitesPerEvent; count += 1) {
+    await app.inject(publication);
+  }
+
+  const response = await app.inject({
+    ...publication,
+    headers: { Authorization: `Bearer ${adminSecret}` },
+    body: createInvite(),
+  });
+
+  expect(response.statusCode).toBe(200);
+  expect(response.headers['x-ratelimit-remaining']).toBe('4000');
 });
 
 test('the health check has no limit', async () => {
