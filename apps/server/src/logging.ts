@@ -1,11 +1,28 @@
 import type { FastifyInstance } from 'fastify';
-import type { Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Written to the request's log line. */
     errorCode: string | undefined;
   }
+}
+
+const LOG_BUFFER_BYTES = 4096;
+/** Further lines are dropped while nothing reads standard output. */
+const MAX_LOG_BUFFER_BYTES = 16_000_000;
+const LOG_FLUSH_INTERVAL_MS = 250;
+
+/** Buffers standard output instead of blocking on a write for each request. pino flushes at exit. */
+export function createLogger(): Logger {
+  return pino(
+    destination({
+      sync: false,
+      minLength: LOG_BUFFER_BYTES,
+      maxLength: MAX_LOG_BUFFER_BYTES,
+      periodicFlush: LOG_FLUSH_INTERVAL_MS,
+    }),
+  );
 }
 
 /**

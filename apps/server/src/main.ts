@@ -1,12 +1,11 @@
 import closeWithGrace from 'close-with-grace';
 import type { FastifyInstance } from 'fastify';
-import { pino } from 'pino';
 import { createApp } from './app';
 import { systemClock } from './clock';
 import { parseConfig } from './config';
 import { createPool } from './database/pool';
 import { deleteExpiredData } from './database/retention';
-import { getErrorCode } from './logging';
+import { createLogger, getErrorCode } from './logging';
 import { migrateDatabase } from './migrate';
 import { startRetentionSchedule } from './retention-schedule';
 
@@ -25,7 +24,7 @@ async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
   await migrateDatabase(config.databaseUrl);
 
-  const logger = pino();
+  const logger = createLogger();
   const database = createPool(config.databaseUrl);
   const app = createApp({ database, clock: systemClock, config }, logger);
   const url = await app.listen({ host: config.host, port: config.port });
