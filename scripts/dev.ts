@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import concurrently from 'concurrently';
+import concurrently, { type Command } from 'concurrently';
 import getPort from 'get-port';
 import { startCorsProxy } from './cors-proxy';
 import { ensureDatabaseExists, getDevelopmentDatabaseUrl } from './development-database';
@@ -77,11 +77,12 @@ async function runProcesses(): Promise<number> {
   const prepareTarget = values.device ? prepareDeviceTarget : prepareBrowserTarget;
   const target = await prepareTarget(serverPort, appPort);
 
-  const { result } = concurrently(
+  const { commands, result } = concurrently(
     [
       {
         command: 'npm run --silent dev --workspace apps/server',
         env: { DATABASE_URL: databaseUrl, PORT: serverPort, HOST: target.listenHost },
+        raw: false,
       },
       {
         command: `expo start ${target.expoArguments} --port ${appPort}`,
@@ -95,11 +96,31 @@ async function runProcesses(): Promise<number> {
     // Raw mode gives Expo the terminal, which it needs to show its QR code.
     { raw: true, killOthersOn: ['success', 'failure'] },
   );
-  printAddressesWhenReady(target).catch((error: Error) => console.error(error.message));
-  return result.then(
+  const exitCode = result.then(
     () => 0,
     () => 1,
   );
+  try {
+    await Promise.race([printAddressesWhenReady(target), rejectOnStartFailure(commands), exitCode]);
+  } catch (error) {
+    for (const command of commands) command.kill();
+    await exitCode;
+    throw error;
+  }
+  return exitCode;
+}
+
+/** `tsx watch` keeps running after the server exits, so only the output shows a failed start. */
+function rejectOnStartFailure(commands: Command[]): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    for (const { stderr } of commands) {
+      stderr.subscribe((output) => {
+        if (output.includes('The server could not start')) {
+          reject(new Error('Stopped, because the server could not start.'));
+        }
+      });
+    }
+  });
 }
 
 async function printAddressesWhenReady({ appUrl, serverUrl }: Target): Promise<void> {
