@@ -1,4 +1,5 @@
 // Usage: npm run screenshots [-- SCENARIO...]. Without names, it runs every scenario.
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { startAppPreview } from '../support/app-preview';
 import { launchBrowser } from '../support/browser';
@@ -37,15 +38,22 @@ const jobs = [
   { name: 'reply-page', run: () => captureReplyPageScreenshots(browser, OUTPUT_DIRECTORY) },
 ];
 
-for (const { name, run } of jobs.filter((job) => isRequested(job.name))) {
-  try {
-    await run();
-    console.log(`Captured ${name}`);
-  } catch (error) {
-    console.error(`Scenario ${name} failed:`, error);
-    process.exitCode = 1;
+// The workers share one iterator, so each job runs once.
+const jobQueue = jobs.filter((job) => isRequested(job.name)).values();
+
+async function runWorker() {
+  for (const { name, run } of jobQueue) {
+    try {
+      await run();
+      console.log(`Captured ${name}`);
+    } catch (error) {
+      console.error(`Scenario ${name} failed:`, error);
+      process.exitCode = 1;
+    }
   }
 }
+
+await Promise.all(Array.from({ length: Math.min(3, availableParallelism()) }, runWorker));
 await browser.close();
 await preview.close();
 console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);

@@ -10,6 +10,12 @@ div:has(> input[role='switch']) {
 
   > :nth-child(2) {
     background-color: white !important;
-    scale: 0.87;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    margin-left: -29px !important;
   }
 }

@@ -8,9 +8,15 @@ export interface QrCode {
 
 /** The blank margin that the QR standard requires, in modules. */
 const QUIET_ZONE = 4;
+/** Scoring all eight masks takes most of the encoding time, and any suits a random token. */
+const MASK_PATTERN = 2;
 
 export function createQrCode(link: string): QrCode {
-  const { size, data: rows } = encode(link, { ecc: 'M', border: QUIET_ZONE });
+  const { size, data: rows } = encode(link, {
+    ecc: 'M',
+    border: QUIET_ZONE,
+    maskPattern: MASK_PATTERN,
+  });
   let path = '';
   // One rectangle for each horizontal run of dark modules. The quiet zone ends every run.
   rows.forEach((row, y) => {

@@ -44,6 +44,7 @@ export function SendList({ kind, households, heading }: SendListProps): ReactEle
       <SendRow
         household={household}
         subtitle={describeLastSend(kind, household, now)}
+        buttonLabel={kind === 'invitation' && sentAt !== null ? 'Resend' : 'Send'}
         wasSent={sentAt !== null}
         isBusy={sendAction.isRunning && household.id === pressedHouseholdId}
         onSend={sendMessage}

@@ -9,6 +9,7 @@ import { STATUS_APPEARANCE } from '../shared/status-appearance';
 interface SendRowProps {
   household: Household;
   subtitle: string;
+  buttonLabel: string;
   wasSent: boolean;
   isBusy: boolean;
   onSend: (householdId: string) => void;
@@ -17,6 +18,7 @@ interface SendRowProps {
 export const SendRow = memo(function SendRow({
   household,
   subtitle,
+  buttonLabel,
   wasSent,
   isBusy,
   onSend,
@@ -24,8 +26,8 @@ export const SendRow = memo(function SendRow({
   const status = getHouseholdStatus(household);
   const sendButton = (
     <Button
-      label="Send"
-      accessibilityLabel={`Send to ${household.label}`}
+      label={buttonLabel}
+      accessibilityLabel={`${buttonLabel} to ${household.label}`}
       variant={wasSent ? 'secondary' : 'primary'}
       isCompact
       isBusy={isBusy}

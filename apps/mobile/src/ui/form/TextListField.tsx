@@ -38,7 +38,7 @@ interface TextListFieldProps<Row extends TextRow> extends Omit<FieldProps, 'erro
   addLabel: string;
   errors?: ErrorsByRowId;
   inputProps?: TextInputProps;
-  /** Stands before the row's Remove button. */
+  /** Stands after the row's Remove button. */
   renderAccessory?: (row: Row, index: number) => ReactNode;
   isRowRemovable?: (row: Row) => boolean;
   isRowMuted?: (row: Row) => boolean;
@@ -121,8 +121,8 @@ export function TextListField<Row extends TextRow>({
             isMuted={isRowMuted?.(row)}
             accessory={
               <>
-                {renderAccessory?.(row, index)}
                 {renderRemoveButton(row, index)}
+                {renderAccessory?.(row, index)}
               </>
             }
           />
