@@ -7,6 +7,5 @@ export default defineProject({
     hookTimeout: 60_000,
     // Each file has its own app and database. Importing the server anew takes longer than its tests.
     isolate: false,
-    unstubEnvs: true,
   },
 });

@@ -34,10 +34,6 @@ export async function loadSample(page: Page, sampleName: keyof typeof SAMPLES) {
   await operatePanelWithRestart(page, (panel) => runPanelAction(panel, sampleName));
 }
 
-export async function resetApp(page: Page) {
-  await operatePanelWithRestart(page, (panel) => runPanelAction(panel, 'Reset the app'));
-}
-
 export async function removeSecret(page: Page) {
   await operatePanelWithRestart(page, (panel) => runPanelAction(panel, 'Remove the secret'));
 }

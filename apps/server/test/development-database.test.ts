@@ -1,10 +1,12 @@
 import { Client } from 'pg';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import {
   ensureDatabaseExists,
   getDevelopmentDatabaseUrl,
 } from '../../../scripts/development-database';
 import { createTemporaryDatabase } from './support/temporary-database';
+
+afterEach(() => vi.unstubAllEnvs());
 
 test('a missing development database is created', async () => {
   const { url, drop } = await createTemporaryDatabase();

@@ -1,5 +1,5 @@
 /** One filled SVG path of an ornament. */
-export interface OrnamentLayer {
+interface OrnamentLayer {
   path: string;
   color: 'ornamentPrimary' | 'ornamentAccent';
   opacity: number;

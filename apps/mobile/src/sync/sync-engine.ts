@@ -19,8 +19,6 @@ import {
 import { createSyncScheduler, type SyncServices } from './sync-scheduler';
 import type { SyncStatus } from './sync-status';
 
-export type { PublishResult, ReplaceResult, RestoreResult };
-
 /** Everything that involves the server or the event's secrets. See docs/sync.md. */
 export interface SyncEngine {
   /** Resolves when a run that started after the call has ended. Never rejects. */

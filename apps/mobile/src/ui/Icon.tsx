@@ -1,5 +1,5 @@
 import type { ColorName } from '@rsvp/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconComponent } from './icons';
 import { useColors } from './theme';
@@ -10,11 +10,15 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+}: IconProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={1.8} />
     </View>
   );
-}
+});

@@ -5,7 +5,7 @@ const VALUE_ANIMATION_MS = 450;
 const LAYOUT_ANIMATION_MS = 180;
 
 /** Returns the system's Reduce Motion setting. It is true until the system has answered. */
-export function useIsMotionReduced(): boolean {
+function useIsMotionReduced(): boolean {
   const [isMotionReduced, setIsMotionReduced] = useState(true);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);

@@ -256,8 +256,8 @@ describe('9. Edit meals', () => {
 
     expect(getButtonLabels(/^(Hide|Remove) (Beef|Risotto)/)).toEqual([
       'Hide Beef',
-      'Hide Risotto',
       'Remove Risotto',
+      'Hide Risotto',
     ]);
   });
 

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { formatDateWithCountdown } from '../../domain/time-format';
 import { IconButton } from '../../ui/IconButton';
@@ -25,6 +25,23 @@ import { NotesCard } from './NotesCard';
 import { SummaryCard } from './SummaryCard';
 
 const POLL_INTERVAL_MS = 60_000;
+
+// Each section reads its own data, so a refresh or a change of focus does not render them.
+const DashboardSections = memo(function DashboardSections(): ReactElement {
+  return (
+    <>
+      <EventNotice />
+      <HouseholdWarningsBanner />
+      <SummaryCard />
+      <NextStepCard />
+      <DashboardActions />
+      <DeviceLossWarning />
+      <LatestRepliesCard />
+      <MealsCard />
+      <NotesCard />
+    </>
+  );
+});
 
 export function DashboardScreen(): ReactElement {
   const { syncEngine } = useSession();
@@ -58,15 +75,7 @@ export function DashboardScreen(): ReactElement {
         <Touchable accessibilityHint="Checks for new replies" onPress={refreshAction.run}>
           <SyncBanner />
         </Touchable>
-        <EventNotice />
-        <HouseholdWarningsBanner />
-        <SummaryCard />
-        <NextStepCard />
-        <DashboardActions />
-        <DeviceLossWarning />
-        <LatestRepliesCard />
-        <MealsCard />
-        <NotesCard />
+        <DashboardSections />
       </ScrollBody>
     </Screen>
   );

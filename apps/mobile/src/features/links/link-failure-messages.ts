@@ -1,6 +1,7 @@
 import { LIMITS } from '@rsvp/contract';
 import { formatNumber } from '../../domain/text-format';
 import type { DialogMessage } from '../../services/dialogs';
+import type { LinkFailure } from '../../sync/link-operations';
 import { READ_ONLY_MESSAGE } from '../shared/use-write-result';
 
 const FAILURE_MESSAGES = {
@@ -24,8 +25,6 @@ const FAILURE_MESSAGES = {
   readOnly: READ_ONLY_MESSAGE,
 } satisfies Record<string, DialogMessage>;
 
-type LinkFailure = { kind: keyof typeof FAILURE_MESSAGES } | { kind: 'rejected'; code: string };
-
 export function getRejectionMessage(code: string | null): DialogMessage {
   const title = 'Our server didn’t accept this link';
   if (code === 'invite_limit_exceeded') {
@@ -39,7 +38,7 @@ export function getRejectionMessage(code: string | null): DialogMessage {
   return { title, message: 'Edit the household, save it and try again.' };
 }
 
-export function getLinkFailureMessage(failure: LinkFailure): DialogMessage {
+export function getLinkFailureMessage(failure: LinkFailure | { kind: 'unknown' }): DialogMessage {
   return failure.kind === 'rejected'
     ? getRejectionMessage(failure.code)
     : FAILURE_MESSAGES[failure.kind];

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
 // React captures a stack for each element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 3;
 
 beforeEach(() => {
   jest.clearAllMocks();

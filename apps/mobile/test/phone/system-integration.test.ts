@@ -1,15 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { BackHandler, StatusBar, useColorScheme } from 'react-native';
+import { BackHandler, Platform, StatusBar, useColorScheme } from 'react-native';
 import {
   answerDialog,
   buildHouseholds,
   CONFIRMED_WEBERS,
   enterText,
+  findText,
   launchApp,
   launchWedding,
   measureLists,
+  openSetting,
   pressButton,
   readHousehold,
 } from '../support/app';
@@ -89,4 +91,14 @@ test('every control of the main screens has an accessible name', async () => {
       screen.getAllByRole(role).length - screen.getAllByRole(role, { name: /\w/ }).length;
     expect({ path, unnamedCount }).toEqual({ path, unnamedCount: 0 });
   }
+});
+
+test('the privacy screen says whether the phone’s own backup has the list', async () => {
+  await launchWedding();
+
+  await openSetting('What is stored where');
+
+  const expectedText =
+    Platform.OS === 'ios' ? /includes the list/ : /isn’t part of your phone’s own backup/;
+  expect(await findText(expectedText)).toBeOnTheScreen();
 });
