@@ -20,6 +20,11 @@ const getSearchText = memoizeByIdentity((household: Household): string => {
   return foldText(text);
 });
 
+/** Folds every household's names ahead of the first keystroke. */
+export function buildSearchIndex(households: readonly Household[]): void {
+  households.forEach(getSearchText);
+}
+
 /** Keeps the households with `status` whose label or names contain every word of `query`. */
 export function filterHouseholds(
   households: readonly Household[],

@@ -1,4 +1,5 @@
 import { getEffectiveReply, type Household } from './household';
+import { memoizeByIdentity } from './memoize';
 
 export type HouseholdWarning =
   'includesRemovedGuest' | 'exceedsMaxParty' | 'latestReplyUnavailable' | 'rejectedByServer';
@@ -17,6 +18,6 @@ export function getHouseholdWarnings(household: Household): HouseholdWarning[] {
   return warnings;
 }
 
-export function hasWarnings(household: Household): boolean {
-  return getHouseholdWarnings(household).length > 0;
-}
+export const hasWarnings = memoizeByIdentity(
+  (household: Household): boolean => getHouseholdWarnings(household).length > 0,
+);

@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getHouseholdStatus, type Household } from '../../domain/household';
-import { filterHouseholds, type StatusFilter } from '../../domain/household-search';
+import {
+  buildSearchIndex,
+  filterHouseholds,
+  type StatusFilter,
+} from '../../domain/household-search';
 import { describeHousehold } from '../../domain/household-summary';
 import { hasWarnings } from '../../domain/household-warnings';
 import { Button } from '../../ui/Button';
@@ -94,7 +98,11 @@ export function GuestListScreen({ status }: { status: StatusFilter }): ReactElem
             onPress={() => router.navigate('/households/new')}
           />
         </PageHeading>
-        <SearchField query={query} onChange={setQuery} />
+        <SearchField
+          query={query}
+          onChange={setQuery}
+          onFocus={() => buildSearchIndex(households)}
+        />
       </View>
       <StatusFilterBar selectedFilter={status} onSelect={selectStatus} />
       <CardList

@@ -9,9 +9,10 @@ import { TEXT_STYLES } from '../../ui/typography';
 interface SearchFieldProps {
   query: string;
   onChange: (query: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ query, onChange, onFocus }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -25,6 +26,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
         selectionColor={colors.ornamentPrimary}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
