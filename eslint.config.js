@@ -109,4 +109,9 @@ export default defineConfig(
     ignores: [`${MOBILE_SOURCE}/database/**`, `${MOBILE_SOURCE}/*/database-adapter.ts`],
     rules: { 'no-restricted-imports': ['error', { patterns: ['@nozbe/watermelondb*'] }] },
   },
+  {
+    // The printed documents use Preact, which takes HTML's attribute names.
+    files: [`${MOBILE_SOURCE}/domain/print/*.tsx`],
+    rules: { 'react/no-unknown-property': 'off' },
+  },
 );

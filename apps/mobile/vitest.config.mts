@@ -1,6 +1,6 @@
 import { defineProject } from 'vitest/config';
 
-// Covers the layers that do not import React Native. jest.config.js covers the others.
+// Covers the layers that do not import React Native. jest.config.mjs covers the others.
 export default defineProject({
   test: {
     include: ['test/{domain,database,sync,dev}/**/*.test.ts'],

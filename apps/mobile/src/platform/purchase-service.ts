@@ -29,7 +29,7 @@ export function createPurchaseService(store: StoreClient): PurchaseService {
   let connection: Promise<boolean> | null = null;
   let storeEntitlement: StoreEntitlement | null = null;
   let activeRequest: Promise<PurchaseResult> | null = null;
-  let resolveRequest: ((result: Promise<PurchaseResult>) => void) | null = null;
+  let resolvePurchase: ((result: Promise<PurchaseResult>) => void) | null = null;
 
   /** Maps any failure to `unavailable`, after which the next call connects again. */
   async function callStore<Result>(
@@ -76,19 +76,19 @@ export function createPurchaseService(store: StoreClient): PurchaseService {
   function handlePurchase(purchase: ExpoIap.Purchase): void {
     if (purchase.productId !== PRODUCT_ID) return;
     const result = deliverPurchase(purchase).catch(() => UNAVAILABLE);
-    resolveRequest?.(result);
-    resolveRequest = null;
+    resolvePurchase?.(result);
+    resolvePurchase = null;
   }
 
   function handleError(error: StoreError): void {
-    resolveRequest?.(getErrorResult(error));
-    resolveRequest = null;
+    resolvePurchase?.(getErrorResult(error));
+    resolvePurchase = null;
   }
 
   function requestPurchase(): Promise<PurchaseResult> {
     const request = { apple: { sku: PRODUCT_ID }, google: { skus: [PRODUCT_ID] } };
     return new Promise((resolve) => {
-      resolveRequest = resolve;
+      resolvePurchase = resolve;
       // The outcome reaches a listener, this promise, or both. On iOS, the listener is not called
       // for a transaction that it has received before.
       store

@@ -20,6 +20,9 @@ export async function launchApp(phone: TestPhone = createTestPhone(), initialUrl
   });
   jest.useRealTimers();
   await waitUntil(() => screen.getAllByRole('button'));
+  // React captures a stack for each element, which is slow at Jest's limit of 100 frames. jest-expo
+  // needs those frames only while modules load, to find their mocks.
+  Error.stackTraceLimit = 3;
   return phone;
 }
 

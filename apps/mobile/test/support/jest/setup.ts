@@ -1,8 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
 
-// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 3;
-
 beforeEach(() => {
   jest.clearAllMocks();
   // With Reduce Motion on, no animation is still running when a test asserts or ends.

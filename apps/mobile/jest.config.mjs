@@ -1,3 +1,8 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+const PRESETS = { ios: iosPreset, android: androidPreset };
+
 /** Packages that ship ES modules only, in addition to those that jest-expo already transforms. */
 const ES_MODULE_PACKAGES = [
   'lucide-react-native',
@@ -11,7 +16,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 function createProject(platform, testDirectories) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const preset = PRESETS[platform];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -24,7 +29,7 @@ function createProject(platform, testDirectories) {
   };
 }
 
-module.exports = {
+export default {
   // The tests in `screens` do not depend on the platform, and take most of the time.
   projects: [
     createProject('ios', ['acceptance', 'phone', 'platform', 'screens']),
