@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import { loadWedding } from '../../../dev/samples/load-wedding';
 import type { SampleWedding } from '../../../dev/samples/sample-wedding';
@@ -9,6 +10,9 @@ import { waitUntil } from './wait-until';
 import { SUMMER_WEDDING } from './weddings';
 
 const ROUTES_DIRECTORY = join(__dirname, '../../../src/app');
+
+// WatermelonDB starts a 1.5 s diagnostic timer for each queued write, and never cancels it.
+afterAll(() => sleep(1500));
 
 /** Starts the real routes on `phone`, and resolves when the first screen is visible. */
 export async function launchApp(phone: TestPhone = createTestPhone(), initialUrl = '/') {
