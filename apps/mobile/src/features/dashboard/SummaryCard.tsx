@@ -60,7 +60,7 @@ export function SummaryCard(): ReactElement {
           aria-label={`${attendeeCount} ${attendingText}, ${invitedText}`}
           style={styles.attendance}
         >
-          <Text variant="display">{attendeeCount}</Text>
+          <Text variant={totals.attendeeCount < 1000 ? 'display' : 'title'}>{attendeeCount}</Text>
           <Text variant="label">{attendingText}</Text>
           <Text variant="caption" color="textSecondary">
             {invitedText}
