@@ -37,8 +37,6 @@ export default {
   ],
   globalSetup: '<rootDir>/test/support/jest/start-server.mjs',
   globalTeardown: '<rootDir>/test/support/jest/stop-server.mjs',
-  // The default leaves one core free, which is half of a two-core machine.
-  maxWorkers: '100%',
   // The first test of a run compiles every route.
   testTimeout: 180_000,
 };
